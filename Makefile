@@ -1,0 +1,50 @@
+export EXPO_NO_TELEMETRY = 1
+export EXPO_OFFLINE = 1
+
+WORKSPACES = core vision backend console frontend
+sources = $(shell find $(1) -type f -not -path '*/node_modules/*' -not -path '*/dist/*' -not -path '*/.expo/*' -not -name '*.tsbuildinfo' -not -name '*.test.*' | sed 's/[][]/\\&/g')
+
+.PHONY: help install build start phone test e2e check format bundles bench package clean
+
+help: ## List the tasks
+	@awk -F ':.*## ' '/^[a-z0-9]+:.*## /{printf "  make %-8s %s\n", $$1, $$2}' Makefile
+
+node_modules/.package-lock.json: package-lock.json
+	npm ci
+
+frontend/dist/index.html: node_modules/.package-lock.json $(call sources,frontend core)
+	npm run -s build -w frontend
+
+console/dist/index.html: node_modules/.package-lock.json $(call sources,console core)
+	npm run -s build -w console
+
+install: node_modules/.package-lock.json ## Install the packages
+
+build: frontend/dist/index.html console/dist/index.html ## Build the app's web version and the console
+
+start: build ## Serve the API, the app and the console, with the demo organisation
+	@npm run -s cli -- serve --demo
+
+phone: install ## Serve the app to Expo Go on a phone
+	npm run -s start -w frontend
+
+test: install ## Run the unit and integration tests
+	npx vitest run
+	npm run -s test -w frontend
+
+e2e: build ## Run the browser tests in Chromium
+	npx playwright test
+
+check: install ## Lint, and check formatting and types
+	npx eslint . --max-warnings 0
+	npx prettier --check . --log-level warn
+	for workspace in $(WORKSPACES); do npx tsc -p $$workspace || exit 1; done
+
+format: install ## Format the code
+	npx prettier --write . --log-level warn
+
+bundles: install ## Export the iOS and Android bundles
+	npm run -s bundles -w frontend
+
+clean: ## Remove what was built
+	rm -rf dist frontend/dist console/dist
