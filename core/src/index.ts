@@ -1,3 +1,4 @@
+export * from './admin';
 export * from './api/audits';
 export * from './api/auth';
 export * from './api/chat';

@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './imports';
+export * from './inputs';
+export * from './records';
