@@ -1,0 +1,5 @@
+export * from './cells';
+export * from './columns';
+export * from './problems';
+export * from './read-table';
+export * from './tier-order';
