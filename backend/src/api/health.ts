@@ -1,0 +1,11 @@
+import { endpoints } from '@shelf-audit/core';
+import { sql } from 'drizzle-orm';
+import { VERSION } from '../paths';
+import type { Routes } from './router';
+
+export const healthRoutes: Routes = (router, ctx) => {
+  router.json(endpoints.health, 'public', async () => {
+    await ctx.db.execute(sql`select 1`);
+    return { status: 'ok' as const, version: VERSION };
+  });
+};

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+// This file runs from backend/src in a checkout, and from backend/dist in the package.
+const thisFile = fileURLToPath(import.meta.url);
+const fromRoot = (relative: string) => path.resolve(thisFile, '../../..', relative);
+
+export const MIGRATIONS_DIR = fromRoot('backend/migrations');
+export const APP_BUILD_DIR = fromRoot('frontend/dist');
+export const CONSOLE_BUILD_DIR = fromRoot('console/dist');
+export const PICTURE_PROCESS_FILE = path.resolve(
+  thisFile,
+  `../picture-process${path.extname(thisFile)}`,
+);
+
+export const VERSION: string = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8')).version;

@@ -1,0 +1,54 @@
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+import workerpool from 'workerpool';
+import { Refusal } from '../../errors';
+import { PICTURE_PROCESS_FILE } from '../../paths';
+import type { EngineOptions, Recogniser } from './recogniser';
+import type { PictureTools } from './tools';
+
+const PHOTO_TIME_LIMIT_MS = 120_000;
+const CATALOGUE_TIME_LIMIT_MS = 60 * 60_000;
+
+const loaderArguments = () =>
+  PICTURE_PROCESS_FILE.endsWith('.ts')
+    ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
+    : [];
+
+export interface PictureProcess {
+  tools: PictureTools;
+  recogniser: Recogniser;
+  stop(): Promise<void>;
+}
+
+/**
+ * A child process, started on first use and again after a crash or a time-out, so that no picture
+ * can stall or end the server. A picture that cannot be read is a 422 `Refusal`.
+ */
+export function startPictureProcess(engine?: EngineOptions): PictureProcess {
+  const pool = workerpool.pool(PICTURE_PROCESS_FILE, {
+    workerType: 'process',
+    maxWorkers: 1,
+    forkArgs: [JSON.stringify(engine ?? {})],
+    forkOpts: { execArgv: loaderArguments(), serialization: 'advanced' },
+  });
+
+  const remote =
+    (method: keyof (PictureTools & Recogniser), timeLimitMs = PHOTO_TIME_LIMIT_MS) =>
+    async (...args: unknown[]) => {
+      try {
+        return await pool.exec(method, args).timeout(timeLimitMs);
+      } catch (error) {
+        const { badPhoto, code, message } = error as Error & { badPhoto?: boolean; code: string };
+        throw badPhoto ? new Refusal(422, code, message) : error;
+      }
+    };
+
+  return {
+    tools: { shrink: remote('shrink'), crop: remote('crop'), overlay: remote('overlay') },
+    recogniser: {
+      prepare: remote('prepare', CATALOGUE_TIME_LIMIT_MS),
+      recognise: remote('recognise'),
+    },
+    stop: async () => void (await pool.terminate(true)),
+  };
+}
