@@ -15,6 +15,7 @@ export * from './model/fields';
 export * from './model/findings';
 export * from './model/organisation';
 export * from './model/visit';
+export * from './palette';
 export * from './reading';
 export * from './scoring/edits';
 export * from './scoring/insights';
