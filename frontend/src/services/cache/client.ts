@@ -1,0 +1,25 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { milliseconds } from 'date-fns';
+import { toFailure } from '../api/failure';
+
+export const KEEP_FOR_MS = milliseconds({ days: 14 });
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      const { kind } = toFailure(error);
+      // What the user may no longer see must not live on in the cache.
+      if (kind === 'forbidden' || kind === 'missing')
+        query.setState({ data: undefined, dataUpdatedAt: 0 });
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      staleTime: 15_000,
+      gcTime: KEEP_FOR_MS,
+      retry: (failures, error) => failures < 2 && toFailure(error).transient,
+    },
+    // Work that waits for a connection belongs in the outbox. A mutation fails at once instead.
+    mutations: { networkMode: 'always' },
+  },
+});
