@@ -1,0 +1,1 @@
+"""Pack art, lighting and labelled shelves, shared by the models."""

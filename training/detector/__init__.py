@@ -1,0 +1,1 @@
+"""Trains the network that finds facings, empty positions and shelf lines."""
