@@ -29,6 +29,31 @@ export const VERDICT_PILLS: Record<Verdict, { label: string; tone: Tone; icon: G
   fail: { label: 'FAIL', tone: 'bad', icon: 'close' },
 };
 
+interface MarksProps {
+  audit: Pick<AuditSummary, 'live' | 'qualityFlags'> &
+    Partial<Pick<AuditSummary, 'offSite' | 'corrected' | 'verdictChangedByHand'>>;
+  withQuality?: boolean;
+}
+
+/** Pills for whatever bears on how far an audit can be trusted. */
+export function AuditMarks({ audit, withQuality }: MarksProps) {
+  return (
+    <>
+      {audit.offSite && <Pill label="Off-site" tone="warn" icon="location" />}
+      {!audit.live && <Pill label="Not taken live" tone="warn" />}
+      {audit.verdictChangedByHand ? (
+        <Pill label="Verdict changed by hand" tone="warn" />
+      ) : (
+        audit.corrected && <Pill label="Corrected" />
+      )}
+      {withQuality &&
+        audit.qualityFlags.map((flag) => (
+          <Pill key={flag} label={QUALITY_FLAG_LABELS[flag]} tone="warn" />
+        ))}
+    </>
+  );
+}
+
 interface Props {
   audit: AuditSummary;
   /** Adds the rep, the distributor and the photo's quality flags. */
@@ -70,17 +95,7 @@ export function AuditRow({ audit, forReviewer, onPress }: Props) {
         ) : (
           <Pill {...AUDIT_STATUS_PILLS[audit.status]} />
         )}
-        {audit.offSite && <Pill label="Off-site" tone="warn" icon="location" />}
-        {!audit.live && <Pill label="Not taken live" tone="warn" />}
-        {audit.verdictChangedByHand ? (
-          <Pill label="Verdict changed by hand" tone="warn" />
-        ) : (
-          audit.corrected && <Pill label="Corrected" />
-        )}
-        {forReviewer &&
-          audit.qualityFlags.map((flag) => (
-            <Pill key={flag} label={QUALITY_FLAG_LABELS[flag]} tone="warn" />
-          ))}
+        <AuditMarks audit={audit} withQuality={forReviewer} />
       </View>
     </Panel>
   );

@@ -1,5 +1,2 @@
-import { useQuery } from '@tanstack/react-query';
-import { visitQuery } from './queries';
-
-/** The server's visit, from the cache when offline. */
-export const useVisit = (id: string) => useQuery(visitQuery(id));
+export { useRetakesDue, useVisit } from './hooks';
+export { dayQuery, rejectedQuery, visitQuery } from './queries';

@@ -29,3 +29,15 @@ export const visitQuery = (id: string) =>
     },
     initialDataUpdatedAt: () => Date.now() - 60_000,
   });
+
+/** Rejected audits that have not been retaken. */
+export const rejectedQuery = queryOptions({
+  queryKey: keys.audits.rejected,
+  async queryFn({ signal }) {
+    const { items } = await api.listAudits(
+      { query: { status: 'rejected', limit: 100 } },
+      { signal },
+    );
+    return items.filter((audit) => audit.replacedBy === null);
+  },
+});

@@ -32,6 +32,10 @@ export const useAccount = create<AccountState>(() => ({
 export const currentAccount = (): Account | null => useAccount.getState().account;
 export const serverAddress = (): string => currentAccount()?.server ?? useAccount.getState().server;
 
+/** Whether a rep or a supervisor is signed in. Administrators use the console. */
+export const useInField = (): boolean =>
+  useAccount(({ account }) => account !== null && account.user.role !== 'admin');
+
 /** The signed-in user, for screens behind the guard. Holds on while they unmount after sign-out. */
 export function useUser(): User {
   const user = useAccount((state) => state.account?.user);

@@ -1,9 +1,9 @@
-import { isAxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { currentAccount, type Account } from '../account';
 import { recheckConnectivity } from '../connectivity';
 import { createTransport } from './call';
 import { signedOut, toFailure } from './failure';
-import { refreshAccess } from './refresh';
+import { isSameUser, refreshAccess } from './refresh';
 
 interface SignedRequest extends InternalAxiosRequestConfig {
   /** Whose request this is. A repeat is never sent under a user who signed in meanwhile. */
@@ -23,7 +23,13 @@ http.interceptors.request.use((request: SignedRequest) => {
   return request;
 });
 
-http.interceptors.response.use(undefined, async (error: unknown) => {
+function dropIfSignedOut(response: AxiosResponse): AxiosResponse {
+  const { sender }: SignedRequest = response.config;
+  if (sender && !isSameUser(currentAccount(), sender)) throw signedOut();
+  return response;
+}
+
+http.interceptors.response.use(dropIfSignedOut, async (error: unknown) => {
   const failure = toFailure(error);
   if (failure.kind === 'unreachable') recheckConnectivity();
 

@@ -14,6 +14,7 @@ export const keys = {
     /** The history, the rejected audits and the review queue. */
     lists: ['audits', 'list'],
     history: (filters: object) => ['audits', 'list', 'history', filters] as const,
+    recent: ['audits', 'list', 'recent'],
     rejected: ['audits', 'list', 'rejected'],
     reviewQueue: (filters: object) => ['audits', 'list', 'review', filters] as const,
   },

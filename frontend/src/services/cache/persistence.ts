@@ -23,7 +23,7 @@ const KEPT: QueryKey[] = [
   keys.worklists,
   keys.audits.rejected,
   keys.filterChoices,
-  keys.audits.history({ period: 'all' }),
+  keys.audits.recent,
   keys.audits.all,
   keys.visits.all,
   keys.dashboard.all,

@@ -1,0 +1,3 @@
+// First, so that the sync task is defined when the system starts the app with no screen.
+import '@/domains/outbox';
+import 'expo-router/entry';

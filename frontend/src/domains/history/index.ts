@@ -1,0 +1,1 @@
+export { choicesQuery, historyQuery } from './queries';

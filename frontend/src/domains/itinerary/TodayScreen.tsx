@@ -1,0 +1,130 @@
+import { countOf, type Visit } from '@shelf-audit/core';
+import { useQuery } from '@tanstack/react-query';
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  AppText,
+  Callout,
+  EmptyNote,
+  Meter,
+  Page,
+  Pill,
+  QueryView,
+  SectionLabel,
+} from '@/components/ui';
+import { useUser } from '@/services/account';
+import { keys, queryClient } from '@/services/cache';
+import { formatMoment, useLocalDay } from '@/services/dates';
+import { space } from '@/theme';
+import { SyncBadge, useOutbox, withQueuedWork } from '../outbox';
+import { useRetakesDue } from './hooks';
+import { dayQuery } from './queries';
+import { RetakeCard } from './RetakeCard';
+import { VisitCard } from './VisitCard';
+
+const RETAKES_SHOWN = 1;
+
+function DayProgress({ visits }: { visits: Visit[] }) {
+  const completed = visits.filter((visit) => visit.status === 'completed').length;
+  return (
+    <View style={styles.progress}>
+      <AppText variant="headline">
+        {completed} of {visits.length}
+        <AppText ink="secondary"> {visits.length === 1 ? 'visit' : 'visits'} completed</AppText>
+      </AppText>
+      <Meter label="Visits completed" value={completed} max={visits.length} />
+    </View>
+  );
+}
+
+function Retakes() {
+  const due = useRetakesDue();
+  const [expanded, setExpanded] = useState(false);
+  if (due.length === 0) return null;
+  const shown = expanded ? due : due.slice(0, RETAKES_SHOWN);
+  return (
+    <>
+      <SectionLabel>Returned to you</SectionLabel>
+      {shown.map((audit) => (
+        <RetakeCard key={audit.id} audit={audit} />
+      ))}
+      {shown.length < due.length && (
+        <ActionButton
+          variant="ghost"
+          label={`Show ${countOf(due.length - shown.length, 'more audit')}`}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TodayScreen() {
+  const user = useUser();
+  const today = useLocalDay();
+  const day = useQuery(dayQuery(today));
+  const waiting = useOutbox();
+  const visits = day.data?.map((visit) => withQueuedWork(visit, waiting));
+  const refresh = () =>
+    Promise.all([day.refetch(), queryClient.invalidateQueries({ queryKey: keys.audits.rejected })]);
+
+  return (
+    <Page
+      title="Today"
+      subtitle={format(parseISO(today), 'EEE d MMM')}
+      action={<SyncBadge />}
+      onRefresh={refresh}
+    >
+      {user.demo && (
+        <View style={styles.demo}>
+          <Pill label="Demo" tone="accent" />
+          <AppText variant="caption" ink="secondary" style={styles.shrink}>
+            These stores and products are made up.
+          </AppText>
+        </View>
+      )}
+      {day.isRefetchError && (
+        <Callout
+          tone="warn"
+          title={day.error.message}
+          text={`Last updated: ${formatMoment(day.dataUpdatedAt)}.`}
+        />
+      )}
+      {visits && visits.length > 0 && <DayProgress visits={visits} />}
+      <Retakes />
+      <QueryView query={{ ...day, data: visits }}>
+        {(visits) =>
+          visits.length === 0 ? (
+            <EmptyNote
+              icon="calendar-clear-outline"
+              title="No visits scheduled today."
+              hint="Visits appear here when your administrator plans them."
+            >
+              <ActionButton
+                label="Check again"
+                variant="outline"
+                busy={day.isFetching}
+                onPress={() => void refresh()}
+              />
+            </EmptyNote>
+          ) : (
+            <>
+              <SectionLabel>Itinerary</SectionLabel>
+              {visits.map((visit, index) => (
+                <VisitCard key={visit.id} visit={visit} stop={index + 1} />
+              ))}
+            </>
+          )
+        }
+      </QueryView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.sm, marginBottom: space.sm },
+  demo: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,60 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glyph } from '@/components/ui';
+import { useUser } from '@/services/account';
+import { font, size, useLook } from '@/theme';
+import { useRetakesDue } from '../itinerary';
+import { useOutbox } from '../outbox';
+
+type TabIcon = 'today' | 'time' | 'checkmark-done-circle' | 'stats-chart' | 'settings';
+
+const tab = (title: string, icon: TabIcon, attention = 0) => ({
+  title,
+  tabBarAccessibilityLabel: attention ? `${title}, ${attention} to see to` : title,
+  tabBarBadge: attention || undefined,
+  tabBarIcon: ({ focused }: { focused: boolean }) => (
+    <Glyph
+      name={focused ? icon : `${icon}-outline`}
+      size={24}
+      ink={focused ? 'accent' : 'secondary'}
+    />
+  ),
+});
+
+export function TabsLayout() {
+  const { role } = useUser();
+  const { colors } = useLook();
+  const insets = useSafeAreaInsets();
+  const retakes = useRetakesDue().length;
+  const stuck = useOutbox().filter((item) => item.syncState === 'error').length;
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { fontFamily: font.medium, fontSize: 11, lineHeight: 16 },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.badFill,
+          color: colors.onFill,
+          fontFamily: font.semibold,
+          fontSize: 11,
+        },
+        tabBarStyle: {
+          height: size.bar + insets.bottom,
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+        },
+      }}
+    >
+      <Tabs.Screen name="today" options={tab('Today', 'today', retakes)} />
+      <Tabs.Screen name="history" options={tab('History', 'time')} />
+      <Tabs.Protected guard={role === 'supervisor'}>
+        <Tabs.Screen name="review" options={tab('Review', 'checkmark-done-circle')} />
+      </Tabs.Protected>
+      <Tabs.Screen name="dashboard" options={tab('Dashboard', 'stats-chart')} />
+      <Tabs.Screen name="settings" options={tab('Settings', 'settings', stuck)} />
+    </Tabs>
+  );
+}
