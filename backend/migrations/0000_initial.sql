@@ -136,6 +136,7 @@ CREATE TABLE "visits" (
 	"order" integer DEFAULT 1 NOT NULL,
 	"status" text DEFAULT 'planned' NOT NULL,
 	"tasks" jsonb NOT NULL,
+	"completed_at" timestamp (3) with time zone,
 	"archived_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );

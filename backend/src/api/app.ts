@@ -8,6 +8,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteOption
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '../errors';
 import type { Context } from '../services/context';
+import { healthRoutes } from './health';
 import { sendProblem } from './problems';
 import { acceptRawBodies } from './raw-body';
 import { serveReference } from './reference';
@@ -28,9 +29,15 @@ const CONTENT_POLICY = {
   'upgrade-insecure-requests': null,
 };
 
+interface AppOptions {
+  /** For a worker, which serves nothing else. */
+  healthOnly?: boolean;
+  onRoute?(route: RouteOptions): void;
+}
+
 export async function buildApp(
   ctx: Context,
-  onRoute?: (route: RouteOptions) => void,
+  { healthOnly, onRoute }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
@@ -69,10 +76,12 @@ export async function buildApp(
     }),
   );
 
-  await serveReference(app);
-  await serveWebBuilds(app, ctx.config);
+  if (!healthOnly) {
+    await serveReference(app);
+    await serveWebBuilds(app, ctx.config);
+  }
   const router = new Router(app, ctx);
-  for (const addRoutes of ROUTES) addRoutes(router, ctx);
+  for (const addRoutes of healthOnly ? [healthRoutes] : ROUTES) addRoutes(router, ctx);
   await app.ready();
   return app;
 }

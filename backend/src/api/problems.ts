@@ -7,8 +7,8 @@ import { invalid, Refusal, rootCause } from '../errors';
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 /** A refused connection, and PostgreSQL's classes for lost connections and shutdowns. */
 const DATABASE_DOWN = /^(ECONNREFUSED|08...|57P0.)$/;
-/** PostgreSQL cannot store a NUL character or half a surrogate pair. */
-const UNSTORABLE_TEXT = /^(22021|22P05)$/;
+/** What PostgreSQL cannot store: a date in the year 0, or text with a NUL character. */
+const UNSTORABLE = /^(22008|22009|22021|22P05)$/;
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -30,7 +30,7 @@ function asRefusal(error: FastifyError): Refusal {
     return new Refusal(507, 'disk_full', "The server's disk is full. Nothing was saved.");
   if (DATABASE_DOWN.test(code) || /connection (terminated|error)/i.test(message))
     return new Refusal(503, 'unavailable', 'The database cannot be reached. Try again shortly.');
-  if (UNSTORABLE_TEXT.test(code)) return invalid('The text holds a character that is not allowed.');
+  if (UNSTORABLE.test(code)) return invalid(`A value cannot be stored: ${message}.`);
   return new Refusal(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 

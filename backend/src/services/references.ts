@@ -6,7 +6,7 @@ import { forbidden, found } from '../errors';
 import type { Context } from './context';
 import type { Bytes } from './media';
 import { supervisedDistributorIds } from './permissions';
-import type { Reference } from './pictures/recogniser';
+import type { Reference } from './pictures/recognition';
 
 const THUMBNAIL_EDGE_PX = 480;
 

@@ -1,2 +1,3 @@
 export * from './fixtures';
 export * from './server';
+export * from './shelves';

@@ -44,7 +44,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Prom
   const connection = database ? undefined : await cloneEmbedded();
   const ctx = await openContext(config, { log, connection });
   const routes: RouteOptions[] = [];
-  const app = await buildApp(ctx, (route) => routes.push(route));
+  const app = await buildApp(ctx, { onRoute: (route) => routes.push(route) });
 
   const tokens = new Map<string, string>();
   async function tokenOf(user: User) {

@@ -98,6 +98,8 @@ export const auditSchema = auditSummarySchema.extend({
   /** The audit that this retake replaced, if it was scored. */
   previous: scoreSchema.extend({ id: idSchema, capturedAt: instantSchema }).nullable(),
   reviewerName: z.string().nullable(),
+  /** It will be submitted as soon as its analysis is done. */
+  submitRequested: z.boolean(),
   /** What the caller may do with it now. */
   can: z.object({
     correct: z.boolean(),

@@ -36,6 +36,7 @@ export const visits = pgTable(
     /** `missed` depends on the clock, so it is worked out on reading. */
     status: text().$type<Exclude<VisitStatus, 'missed'>>().notNull().default('planned'),
     tasks: jsonb().$type<PlannedTask[]>().notNull(),
+    completedAt: instant(),
     archivedAt: instant(),
     createdAt: createdAt(),
   },

@@ -7,7 +7,7 @@ const CHANNEL = 'analysis_waiting';
 
 /** Jobs are added and taken inside the transaction that changes their audit, so the two agree. */
 export interface AnalysisQueue {
-  add(tx: Db, auditId: string, options: { priority: number; startAfter?: number }): Promise<void>;
+  add(tx: Db, auditId: string, options: { priority: number }): Promise<void>;
   /** Removes the next job and gives its audit's id. */
   take(tx: Db): Promise<string | undefined>;
   /** Calls back, in any process, as soon as a new job is committed. */

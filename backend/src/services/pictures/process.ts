@@ -3,10 +3,10 @@ import { pathToFileURL } from 'node:url';
 import workerpool from 'workerpool';
 import { Refusal } from '../../errors';
 import { PICTURE_PROCESS_FILE } from '../../paths';
-import type { EngineOptions, Recogniser } from './recogniser';
+import type { EngineOptions, Recogniser } from './recognition';
 import type { PictureTools } from './tools';
 
-const PHOTO_TIME_LIMIT_MS = 120_000;
+const PHOTO_TIME_LIMIT_MS = 60_000;
 const CATALOGUE_TIME_LIMIT_MS = 60 * 60_000;
 
 const loaderArguments = () =>
@@ -38,13 +38,20 @@ export function startPictureProcess(engine?: EngineOptions): PictureProcess {
       try {
         return await pool.exec(method, args).timeout(timeLimitMs);
       } catch (error) {
+        if (error instanceof workerpool.Promise.TimeoutError)
+          throw new Refusal(422, 'too_slow', 'Reading this picture took too long.');
         const { badPhoto, code, message } = error as Error & { badPhoto?: boolean; code: string };
         throw badPhoto ? new Refusal(422, code, message) : error;
       }
     };
 
   return {
-    tools: { shrink: remote('shrink'), crop: remote('crop'), overlay: remote('overlay') },
+    tools: {
+      wake: remote('wake'),
+      shrink: remote('shrink'),
+      crops: remote('crops'),
+      overlay: remote('overlay'),
+    },
     recogniser: {
       prepare: remote('prepare', CATALOGUE_TIME_LIMIT_MS),
       recognise: remote('recognise'),

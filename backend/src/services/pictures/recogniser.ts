@@ -1,31 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import type { ShelfReading } from '@shelf-audit/core';
 import { createEngine } from '@shelf-audit/vision';
-
-export interface Reference {
-  skuId: string;
-  file: string;
-}
-
-export interface Recognition {
-  reading: ShelfReading;
-  modelVersion: string;
-}
-
-export interface Recogniser {
-  /** Loads the model and a catalogue, which takes long the first time. */
-  prepare(references: Reference[]): Promise<void>;
-  recognise(file: string, references: Reference[]): Promise<Recognition>;
-}
-
-export interface EngineOptions {
-  cacheDir: string;
-  threads: number;
-}
+import {
+  CATALOGUES_KEPT,
+  type EngineOptions,
+  type Recogniser,
+  type Reference,
+} from './recognition';
 
 type Engine = Awaited<ReturnType<typeof createEngine>>;
-
-const CATALOGUES_KEPT = 8;
 
 /** Runs in the picture process, and keeps the model and the latest catalogues loaded. */
 export function createRecogniser(options: EngineOptions): Recogniser {

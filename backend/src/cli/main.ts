@@ -1,0 +1,41 @@
+import { Command, Option } from 'commander';
+
+// Each command is imported when it runs, so that none pays for another's libraries.
+const program = new Command('shelf-audit').description('Shelf photos in, planogram verdicts out.');
+
+program
+  .command('analyse')
+  .description('find, name and score the facings in shelf photos')
+  .argument('<photo...>', 'JPEG, PNG, WebP or HEIC')
+  .requiredOption(
+    '--catalog <dir>',
+    'reference pictures as <code>/*.jpg or <code>.jpg, and optionally skus.csv',
+  )
+  .option('--planogram <file>', 'CSV or XLSX with the columns code, tier and facings')
+  .option('--threshold <percent>', 'the compliance needed to pass (default: 80)')
+  .addOption(
+    new Option('--tiers-from <end>', "where the planogram's tier 1 is")
+      .choices(['top', 'bottom'])
+      .default('top'),
+  )
+  .option('--overlay <dir>', 'write each photo there with its boxes drawn')
+  .option('--json', 'print one JSON line for each photo')
+  .action(async (photos, options) => (await import('./analyse')).analyse(photos, options));
+
+program
+  .command('serve')
+  .description('run the API, the app, the console and the analysis')
+  .option('--demo', 'create the demo organisation if there is none')
+  .addOption(
+    new Option('--role <role>', 'run only a part; needs DATABASE_URL')
+      .choices(['all', 'api', 'worker'])
+      .default('all'),
+  )
+  .action(async (options) => (await import('./serve')).serve(options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`shelf-audit: ${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}
