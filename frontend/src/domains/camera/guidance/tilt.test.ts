@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isLevel, tiltAdvice, tiltOf } from './tilt';
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;

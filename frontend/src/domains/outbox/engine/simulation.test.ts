@@ -1,6 +1,6 @@
 import type { Receipt } from '@shelf-audit/core';
 import { groupBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from './ports';
 import {
   FakePhone,

@@ -1,0 +1,3 @@
+export { CollectScreen } from './CollectScreen';
+export { worklistsQuery } from './queries';
+export { WorklistScreen } from './WorklistScreen';

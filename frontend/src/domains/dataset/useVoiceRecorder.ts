@@ -1,0 +1,59 @@
+import { LIMITS } from '@shelf-audit/core';
+import { noop } from 'es-toolkit';
+import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { notify } from '@/components/ui';
+import { useCaptureSaver, type Subject } from '@/domains/camera';
+
+const TICK_MS = 200;
+
+/** Records until it is stopped or reaches the limit, then saves the note. */
+export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
+  const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
+  const [capturedAt, setCapturedAt] = useState<string>();
+  const [seconds, setSeconds] = useState(0);
+  const switching = useRef(false);
+  const recording = capturedAt !== undefined;
+  const saver = useCaptureSaver({ subject, unsaved: recording, onSaved });
+
+  async function toggle() {
+    if (switching.current) return;
+    switching.current = true;
+    try {
+      if (capturedAt) {
+        await recorder.stop();
+        if (!recorder.uri) throw new Error('The microphone recorded nothing.');
+        saver.save({ uri: recorder.uri, kind: 'voice', capturedAt });
+        setCapturedAt(undefined);
+      } else {
+        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        await recorder.prepareToRecordAsync();
+        recorder.record();
+        setSeconds(0);
+        setCapturedAt(new Date().toISOString());
+      }
+    } catch (error) {
+      setCapturedAt(undefined);
+      notify.failure("The voice note wasn't recorded", error);
+    } finally {
+      switching.current = false;
+    }
+  }
+
+  // By the recorder's own count, which stands still during a call or in the background.
+  const tick = useEffectEvent(() => {
+    const recordedMs = recorder.getStatus().durationMillis;
+    setSeconds(Math.min(Math.round(recordedMs / 1000), LIMITS.voiceSeconds));
+    if (recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void toggle();
+  });
+  useEffect(() => {
+    if (!capturedAt) return;
+    const timer = setInterval(() => tick(), TICK_MS);
+    return () => clearInterval(timer);
+  }, [capturedAt]);
+
+  // A browser keeps the microphone on otherwise. On a phone the recorder is already gone, and throws.
+  useEffect(() => () => void (async () => recorder.stop())().catch(noop), [recorder]);
+
+  return { recording, seconds, toggle, saver };
+}
