@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { chunk } from 'es-toolkit';
+import { loadModel, modelPath, Tensor } from '../runtime';
+
+/** Every picture is squashed to a square of this many pixels. */
+export const PICTURE_SIDE = 160;
+const GRID_SHAPE = [PICTURE_SIDE / 8, PICTURE_SIDE / 8, 51];
+export const GRID_BYTES = GRID_SHAPE.reduce((a, b) => a * b);
+export const EMBEDDING_LENGTH = 128;
+/** Small enough for a batch to stay in the processor's cache. */
+const BATCH = 8;
+
+export interface Look {
+  /** Unit length. Finds candidates among thousands. */
+  embedding: Float32Array;
+  /** Local detail and colour. Tells the candidates apart. */
+  grid: Int8Array;
+}
+
+export interface Networks {
+  /** Changes whenever stored looks stop being comparable with new ones. */
+  version: string;
+  /** Takes RGB squares of `PICTURE_SIDE`. */
+  describe(pictures: Uint8Array[]): Promise<Look[]>;
+  /** The log-odds that each facing is the product in its reference. */
+  compare(pairs: [facing: Look, reference: Look][]): Promise<number[]>;
+}
+
+export function likeness({ embedding: a }: Look, { embedding: b }: Look): number {
+  let sum = 0;
+  for (let i = 0; i < EMBEDDING_LENGTH; i++) sum += a[i] * b[i];
+  return sum;
+}
+
+function stackGrids(looks: Look[]): Tensor {
+  const stacked = new Int8Array(looks.length * GRID_BYTES);
+  looks.forEach(({ grid }, index) => stacked.set(grid, index * GRID_BYTES));
+  return new Tensor('int8', stacked, [looks.length, ...GRID_SHAPE]);
+}
+
+async function inBatches<In, Out>(items: In[], run: (batch: In[]) => Promise<Out[]>) {
+  const results: Out[] = [];
+  for (const batch of chunk(items, BATCH)) results.push(...(await run(batch)));
+  return results;
+}
+
+export async function loadNetworks(threads?: number): Promise<Networks> {
+  const describer = await loadModel('naming-describe.onnx', threads);
+  const comparer = await loadModel('naming-compare.onnx', threads);
+
+  async function describeBatch(pictures: Uint8Array[]): Promise<Look[]> {
+    const shape = [pictures.length, PICTURE_SIDE, PICTURE_SIDE, 3];
+    const output = await describer.run({
+      pictures: new Tensor('uint8', Buffer.concat(pictures), shape),
+    });
+    const embeddings = output.embeddings.data as Float32Array;
+    const grids = output.grids.data as Int8Array;
+    return pictures.map((_, i) => ({
+      embedding: embeddings.slice(i * EMBEDDING_LENGTH, (i + 1) * EMBEDDING_LENGTH),
+      grid: grids.slice(i * GRID_BYTES, (i + 1) * GRID_BYTES),
+    }));
+  }
+
+  async function compareBatch(pairs: [Look, Look][]): Promise<number[]> {
+    const { logOdds } = await comparer.run({
+      facings: stackGrids(pairs.map(([facing]) => facing)),
+      references: stackGrids(pairs.map(([, reference]) => reference)),
+      likeness: new Tensor(Float32Array.from(pairs, (pair) => likeness(...pair))),
+    });
+    return [...(logOdds.data as Float32Array)];
+  }
+
+  return {
+    version: createHash('sha256')
+      .update(await readFile(modelPath('naming-describe.onnx')))
+      .digest('hex')
+      .slice(0, 16),
+    describe: (pictures) => inBatches(pictures, describeBatch),
+    compare: (pairs) => inBatches(pairs, compareBatch),
+  };
+}
