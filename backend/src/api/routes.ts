@@ -1,7 +1,9 @@
 import { accountRoutes } from './account';
+import { adminRoutes } from './admin';
 import { auditRoutes } from './audits';
 import { captureRoutes } from './captures';
 import { catalogueRoutes } from './catalogue';
+import { chatRoutes } from './chat';
 import { dashboardRoutes } from './dashboard';
 import { datasetRoutes } from './dataset';
 import { healthRoutes } from './health';
@@ -16,7 +18,9 @@ export const ROUTES: Routes[] = [
   captureRoutes,
   auditRoutes,
   catalogueRoutes,
+  chatRoutes,
   dashboardRoutes,
   datasetRoutes,
   sampleRoutes,
+  adminRoutes,
 ];

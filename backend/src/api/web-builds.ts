@@ -38,7 +38,6 @@ async function serveBuild(app: FastifyInstance, prefix: string, root: string) {
     },
     { prefix },
   );
-  app.get(prefix, { schema: { hide: true } }, (_request, reply) => reply.redirect(`${prefix}/`));
 }
 
 export async function serveWebBuilds(app: FastifyInstance, config: Config): Promise<void> {

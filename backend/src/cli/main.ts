@@ -33,6 +33,28 @@ program
   )
   .action(async (options) => (await import('./serve')).serve(options));
 
+program
+  .command('create-org')
+  .description(
+    'create an organisation and its first administrator, whose password is ADMIN_PASSWORD or else random',
+  )
+  .argument('<name>', "the organisation's name")
+  .requiredOption('--admin-email <email>', 'what the administrator signs in with')
+  .option('--admin-name <name>', "the administrator's name", 'Administrator')
+  .action(async (name, options) => (await import('./create-org')).createOrg(name, options));
+
+program
+  .command('backup')
+  .description('copy the database and the media into a new folder')
+  .argument('<dir>')
+  .action(async (dir) => (await import('./backup')).runBackup(dir));
+
+program
+  .command('restore')
+  .description('load a backup into an empty DATA_DIR or DATABASE_URL')
+  .argument('<dir>')
+  .action(async (dir) => (await import('./backup')).runRestore(dir));
+
 try {
   await program.parseAsync();
 } catch (error) {

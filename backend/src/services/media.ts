@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { existsSync } from 'node:fs';
 
 export type Bytes = Buffer | AsyncIterable<Buffer>;
 
@@ -20,6 +20,12 @@ const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 async function syncFolder(dir: string) {
   const handle = await open(dir);
   await handle.sync().finally(() => handle.close());
+}
+
+/** Leaves out the hidden files that file managers and network shares add. */
+async function namesIn(...parts: string[]): Promise<string[]> {
+  const dir = path.join(...parts);
+  return existsSync(dir) ? (await readdir(dir)).filter((name) => !name.startsWith('.')) : [];
 }
 
 /** Files on disk, named by their SHA-256 within each organisation. */
@@ -76,10 +82,18 @@ export class MediaStore {
     return rm(this.path(kind, orgId, sha256), { force: true });
   }
 
+  /** Every stored capture and reference file. */
+  async *evidence(): AsyncGenerator<{ kind: MediaKind; orgId: string; name: string }> {
+    for (const kind of ['captures', 'references'] as const)
+      for (const orgId of await namesIn(this.root, kind))
+        for (const shard of await namesIn(this.root, kind, orgId))
+          for (const name of await namesIn(this.root, kind, orgId, shard))
+            yield { kind, orgId, name };
+  }
+
   /** Removes what killed processes left of their uploads. */
   async removeAbandoned(): Promise<void> {
-    if (!existsSync(this.incomingDir)) return;
-    for (const name of await readdir(this.incomingDir)) {
+    for (const name of await namesIn(this.incomingDir)) {
       const file = path.join(this.incomingDir, name);
       const stats = await stat(file).catch(() => undefined);
       if (stats && Date.now() - stats.mtimeMs > ABANDONED_AFTER_MS) await rm(file, { force: true });

@@ -29,9 +29,12 @@ export interface TestServer {
 }
 
 /** The real server on a fresh database: PostgreSQL with TEST_DATABASE_URL, otherwise embedded. */
-export async function startTestServer(environment: NodeJS.ProcessEnv = {}): Promise<TestServer> {
+export async function startTestServer(
+  environment: NodeJS.ProcessEnv = {},
+  { embedded = false } = {},
+): Promise<TestServer> {
   const dir = await mkdtemp(path.join(tmpdir(), 'shelf-audit-'));
-  const serverUrl = process.env.TEST_DATABASE_URL;
+  const serverUrl = !embedded && process.env.TEST_DATABASE_URL;
   const database = serverUrl ? await createDatabase(serverUrl) : undefined;
   const config = readConfig({ DATA_DIR: dir, DATABASE_URL: database?.url, ...environment });
   const logged: string[] = [];

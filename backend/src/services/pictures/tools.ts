@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { indexSkus, type Rect, type Shelf, type Sku } from '@shelf-audit/core';
-import { openUpright, renderOverlay } from '@shelf-audit/vision';
+import { openUpright, PhotoError, renderOverlay } from '@shelf-audit/vision';
 import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
@@ -17,7 +17,10 @@ export const pictureTools = {
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })
-      .toBuffer();
+      .toBuffer()
+      .catch((cause) => {
+        throw new PhotoError('unreadable', 'The picture is damaged or incomplete.', { cause });
+      });
   },
 
   async crops(file: string, rects: Rect[]): Promise<Buffer[]> {
