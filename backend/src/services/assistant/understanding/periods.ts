@@ -1,0 +1,220 @@
+import { en, type ParsedResult } from 'chrono-node';
+import {
+  add,
+  differenceInCalendarDays,
+  endOfISOWeek,
+  endOfMonth,
+  endOfQuarter,
+  endOfYear,
+  format,
+  parseISO,
+  setISOWeek,
+  startOfISOWeek,
+  startOfMonth,
+  startOfQuarter,
+  startOfYear,
+  subWeeks,
+  subYears,
+  addWeeks,
+} from 'date-fns';
+import { identity } from 'es-toolkit';
+import { shiftDay, toDay, type Days } from '../../dashboard/days';
+import { WHEN } from './words';
+
+type Unit = 'day' | 'week' | 'month' | 'quarter' | 'year';
+
+export interface Period extends Days {
+  /** Set when it is a whole calendar unit. */
+  unit?: Unit;
+}
+
+export interface Viewpoint {
+  today: string;
+  /** Whether a bare "Friday" is the coming one, or the last. */
+  ahead?: boolean;
+  /** What "the week before" and "the day after" count from. */
+  earlier?: Period;
+}
+
+const COUNTS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** For the speller. */
+export const CALENDAR_WORDS = [
+  ...COUNTS,
+  ...`monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
+  january february march april may june july august september october november december
+  jan feb mar apr jun jul aug sep sept oct nov dec
+  day days week weeks month months quarter year years weekend fortnight ago past prior current coming following
+  fourteen thirty couple few evening afternoon wtd mtd ytd`.split(/\s+/),
+];
+
+const EDGES: Record<Unit, ((date: Date) => Date)[]> = {
+  day: [identity, identity],
+  week: [startOfISOWeek, endOfISOWeek],
+  month: [startOfMonth, endOfMonth],
+  quarter: [startOfQuarter, endOfQuarter],
+  year: [startOfYear, endOfYear],
+};
+
+const step = (day: string, unit: Unit, count: number) =>
+  toDay(add(parseISO(day), unit === 'quarter' ? { months: 3 * count } : { [`${unit}s`]: count }));
+
+/** The calendar unit that lies `offset` units from the one that holds `day`. */
+export function whole(unit: Unit, day: string, offset = 0): Period {
+  const [from, to] = EDGES[unit].map((edge) => toDay(edge(parseISO(step(day, unit, offset)))));
+  return { from, to, unit };
+}
+
+export const trailing = (today: string, unit: Unit, count: number): Period => ({
+  from: shiftDay(step(today, unit, -count), 1),
+  to: today,
+});
+
+const LOOSE_COUNTS: Record<string, number> = { a: 1, couple: 2, few: 3, fourteen: 14, thirty: 30 };
+const toCount = (word: string) => Number(word) || LOOSE_COUNTS[word] || COUNTS.indexOf(word);
+
+const UNIT = '(day|week|month|quarter|year)';
+const COUNT = `([1-9]\\d{0,2}|${[...COUNTS.slice(1), ...Object.keys(LOOSE_COUNTS)].join('|')})(?: of)?`;
+
+type Rule = [pattern: string, resolve: (view: Viewpoint, ...parts: string[]) => Period];
+
+/** chrono-node gives one date where people mean a span, so spans are read first, in this order. */
+const SPANS: Rule[] = [
+  ['(?:the )?day after tomorrow', ({ today }) => whole('day', today, 2)],
+  [
+    `(?:the )?${UNIT} before (?:last|yesterday)(?: \\1)?`,
+    ({ today }, unit) => whole(unit as Unit, today, -2),
+  ],
+  [`(?:the )?${UNIT} after next`, ({ today }, unit) => whole(unit as Unit, today, 2)],
+  [
+    `(?:the )?${UNIT} (before|after)(?: that|$)`,
+    ({ today, earlier }, unit, side) =>
+      whole(unit as Unit, earlier?.from ?? today, side === 'after' ? 1 : -1),
+  ],
+  [
+    '(?:the one |the )?(before|after) that|the (?:one before|previous one)',
+    ({ today, earlier = whole('week', today) }, side) =>
+      whole(earlier.unit ?? 'week', earlier.from, side === 'after' ? 1 : -1),
+  ],
+  [
+    `${COUNT} ${UNIT}s? (?:ago|back)`,
+    ({ today }, count, unit) => whole(unit as Unit, today, -toCount(count)),
+  ],
+  [
+    `(?:the )?(?:next|coming) ${COUNT} ${UNIT}s?`,
+    ({ today }, count, unit) => ({
+      from: today,
+      to: shiftDay(step(today, unit as Unit, toCount(count)), -1),
+    }),
+  ],
+  [
+    `(?:the )?(?:last|past|previous) ${COUNT} ${UNIT}s?`,
+    ({ today }, count, unit) => trailing(today, unit as Unit, toCount(count)),
+  ],
+  [`([1-9]\\d?|seven|thirty) days?`, ({ today }, count) => trailing(today, 'day', toCount(count))],
+  [`(?:the |this )?past ${UNIT}`, ({ today }, unit) => trailing(today, unit as Unit, 1)],
+  ['(?:the )?(?:last |past |this )?fortnight', ({ today }) => trailing(today, 'week', 2)],
+  [
+    `(?:the )?(?:last|previous|prior) ${UNIT}s?`,
+    ({ today }, unit) => whole(unit as Unit, today, -1),
+  ],
+  [
+    `(?:the )?(?:next|coming|following) ${UNIT}s?`,
+    ({ today }, unit) => whole(unit as Unit, today, 1),
+  ],
+  [
+    'week ([1-9]|[1-4]\\d|5[0-3])',
+    ({ today, ahead }, week) => {
+      const inYear = (date: Date) => whole('week', toDay(setISOWeek(date, Number(week))));
+      const period = inYear(parseISO(today));
+      return !ahead && period.from > today ? inYear(subYears(parseISO(today), 1)) : period;
+    },
+  ],
+  [
+    '(this |the |last |next )?weekend',
+    ({ today, ahead }, which) => {
+      const { to } = whole('week', today);
+      const isPast = which === 'last ' || (!ahead && today < shiftDay(to, -1));
+      const sunday = shiftDay(to, isPast ? -7 : which === 'next ' ? 7 : 0);
+      return { from: shiftDay(sunday, -1), to: sunday };
+    },
+  ],
+  [
+    '(?:this|the current|current) (week|month|quarter|year)s?',
+    ({ today }, unit) => whole(unit as Unit, today),
+  ],
+  ['this (?:morning|afternoon|evening)|tonight', ({ today }) => whole('day', today)],
+  ['all time', ({ today }) => ({ from: '2000-01-01', to: today })],
+];
+
+/** "Weekly" or "for the month" names a period only when nothing else does. */
+const IMPLIED: [RegExp, Unit][] = [
+  [/\b(weekly|weeks?|wtd)\b/, 'week'],
+  [/\b(monthly|month|mtd)\b/, 'month'],
+  [/\b(yearly|annual|year|ytd)\b/, 'year'],
+];
+
+/** Words that chrono-node takes for a time, but that rarely mean one here. */
+const NOT_A_DATE =
+  /^(now|may|sat|sun|(?!.*(day|tomorrow)).*(morning|noon|evening|night))$|second|minute|hour/;
+
+function fromDate({ start, end, text }: ParsedResult, { today, ahead }: Viewpoint): Period {
+  let date = start.date();
+  if (end) return { from: toDay(date), to: toDay(end.date()) };
+  const isWeekday = start.isCertain('weekday') && !start.isCertain('day');
+  if (isWeekday && !/last|next|past/.test(text)) {
+    if (ahead && toDay(date) < today) date = addWeeks(date, 1);
+    if (!ahead && toDay(date) > today) date = subWeeks(date, 1);
+  }
+  if (!isWeekday && !ahead && !start.isCertain('year') && toDay(date) > today)
+    date = subYears(date, 1);
+  return whole(isWeekday || start.isCertain('day') ? 'day' : 'month', toDay(date));
+}
+
+/** The periods that lower-case `text` names, and the text with each replaced by a marker. */
+export function readPeriods(text: string, view: Viewpoint): { periods: Period[]; rest: string } {
+  const periods: Period[] = [];
+  let rest = text;
+  const take = (period: Period, textBefore: string) => {
+    periods.push(textBefore.endsWith('since ') ? { from: period.from, to: view.today } : period);
+    return WHEN;
+  };
+
+  for (const [pattern, resolve] of RULES)
+    rest = rest.replace(pattern, (_, ...parts) =>
+      take(resolve(view, ...parts), parts.at(-1).slice(0, parts.at(-2))),
+    );
+
+  for (const date of en.casual.parse(rest, parseISO(`${view.today}T12:00`)).reverse()) {
+    const namesDay = (['day', 'weekday', 'month'] as const).some((part) =>
+      date.start.isCertain(part),
+    );
+    if (!namesDay || (NOT_A_DATE.test(date.text) && !rest.includes('in may'))) continue;
+    const before = rest.slice(0, date.index);
+    rest = before + take(fromDate(date, view), before) + rest.slice(date.index + date.text.length);
+  }
+
+  const implied = IMPLIED.find(([pattern]) => pattern.test(rest));
+  if (periods.length === 0 && implied) periods.push(whole(implied[1], view.today));
+  return { periods, rest };
+}
+
+const RULES = SPANS.map(
+  ([pattern, resolve]) => [new RegExp(`\\b(?:${pattern})\\b`, 'g'), resolve] as const,
+);
+
+/** "today", "on Fri 8 Jan", "last week (28 Dec to 3 Jan)". */
+export function describePeriod({ from, to, unit }: Period, today: string): string {
+  const show = (day: string, pattern: string) =>
+    format(
+      parseISO(day),
+      Math.abs(differenceInCalendarDays(parseISO(day), parseISO(today))) > 180
+        ? `${pattern} yyyy`
+        : pattern,
+    );
+  const offset = [-1, 0, 1].findIndex((each) => unit && whole(unit, today, each).from === from);
+  if (from === to)
+    return ['yesterday', 'today', 'tomorrow'][offset] ?? `on ${show(from, 'EEE d MMM')}`;
+  const span = `${show(from, 'd MMM')} to ${show(to, 'd MMM')}`;
+  return offset < 0 ? `from ${span}` : `${['last', 'this', 'next'][offset]} ${unit} (${span})`;
+}
