@@ -13,9 +13,7 @@ import {
   startOfMonth,
   startOfQuarter,
   startOfYear,
-  subWeeks,
   subYears,
-  addWeeks,
 } from 'date-fns';
 import { identity } from 'es-toolkit';
 import { shiftDay, toDay, type Days } from '../../dashboard/days';
@@ -36,16 +34,24 @@ export interface Viewpoint {
   earlier?: Period;
 }
 
+const [EARLIEST, LATEST] = ['2000-01-01', '2099-12-31'];
+
 const COUNTS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+const WEEKDAYS = 'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
+const AROUND_NOW = ['last', 'this', 'next'];
 
 /** For the speller. */
 export const CALENDAR_WORDS = [
   ...COUNTS,
-  ...`monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
+  ...WEEKDAYS,
+  ...`mon tue tues wed thu thur thurs fri sat sun
   january february march april may june july august september october november december
   jan feb mar apr jun jul aug sep sept oct nov dec
   day days week weeks month months quarter year years weekend fortnight ago past prior current coming following
-  fourteen thirty couple few evening afternoon wtd mtd ytd`.split(/\s+/),
+  between till starting ending fourteen thirty couple few evening afternoon wtd mtd ytd`.split(
+    /\s+/,
+  ),
 ];
 
 const EDGES: Record<Unit, ((date: Date) => Date)[]> = {
@@ -80,6 +86,15 @@ type Rule = [pattern: string, resolve: (view: Viewpoint, ...parts: string[]) => 
 
 /** chrono-node gives one date where people mean a span, so spans are read first, in this order. */
 const SPANS: Rule[] = [
+  [
+    `(${WEEKDAYS.join('|')}) (?:of )?(last|this|next) week`,
+    ({ today }, weekday, which) =>
+      whole(
+        'day',
+        whole('week', today, AROUND_NOW.indexOf(which) - 1).from,
+        WEEKDAYS.indexOf(weekday),
+      ),
+  ],
   ['(?:the )?day after tomorrow', ({ today }) => whole('day', today, 2)],
   [
     `(?:the )?${UNIT} before (?:last|yesterday)(?: \\1)?`,
@@ -144,7 +159,7 @@ const SPANS: Rule[] = [
     ({ today }, unit) => whole(unit as Unit, today),
   ],
   ['this (?:morning|afternoon|evening)|tonight', ({ today }) => whole('day', today)],
-  ['all time', ({ today }) => ({ from: '2000-01-01', to: today })],
+  ['all time', ({ today }) => ({ from: EARLIEST, to: today })],
 ];
 
 /** "Weekly" or "for the month" names a period only when nothing else does. */
@@ -159,33 +174,53 @@ const NOT_A_DATE =
   /^(now|may|sat|sun|(?!.*(day|tomorrow)).*(morning|noon|evening|night))$|second|minute|hour/;
 
 function fromDate({ start, end, text }: ParsedResult, { today, ahead }: Viewpoint): Period {
-  let date = start.date();
-  if (end) return { from: toDay(date), to: toDay(end.date()) };
+  const first = toDay(start.date());
   const isWeekday = start.isCertain('weekday') && !start.isCertain('day');
-  if (isWeekday && !/last|next|past/.test(text)) {
-    if (ahead && toDay(date) < today) date = addWeeks(date, 1);
-    if (!ahead && toDay(date) > today) date = subWeeks(date, 1);
-  }
-  if (!isWeekday && !ahead && !start.isCertain('year') && toDay(date) > today)
-    date = subYears(date, 1);
-  return whole(isWeekday || start.isCertain('day') ? 'day' : 'month', toDay(date));
+  // chrono-node takes the nearest such day, which may lie on the wrong side of today.
+  const wrongSide = ahead ? isWeekday && first < today : first > today;
+  const isOpen = isWeekday ? !/last|next|past/.test(text) : !start.isCertain('year');
+  const settle = (date: Date) =>
+    wrongSide && isOpen
+      ? step(toDay(date), isWeekday ? 'week' : 'year', ahead ? 1 : -1)
+      : toDay(date);
+
+  const unit = isWeekday || start.isCertain('day') ? 'day' : 'month';
+  const period = whole(unit, settle(start.date()));
+  return end ? { from: period.from, to: whole(unit, settle(end.date())).to } : period;
 }
+
+/** "Since Monday", "until Friday", "the week of 3 March". */
+function extend(period: Period, wordsBefore: string, today: string): Period {
+  if (/\bsince $/.test(wordsBefore)) return { from: period.from, to: today };
+  if (/\b(until|till|by) $/.test(wordsBefore) && period.to > today)
+    return { from: today, to: period.to };
+  return /\bweek (of|starting|ending) $/.test(wordsBefore) ? whole('week', period.from) : period;
+}
+
+const RULES = SPANS.map(
+  ([pattern, resolve]) => [new RegExp(`\\b(?:${pattern})\\b`, 'g'), resolve] as const,
+);
+
+const bounded = (day: string) =>
+  /^[01]/.test(day) ? EARLIEST : /^20\d\d-/.test(day) ? day : LATEST;
 
 /** The periods that lower-case `text` names, and the text with each replaced by a marker. */
 export function readPeriods(text: string, view: Viewpoint): { periods: Period[]; rest: string } {
   const periods: Period[] = [];
-  let rest = text;
-  const take = (period: Period, textBefore: string) => {
-    periods.push(textBefore.endsWith('since ') ? { from: period.from, to: view.today } : period);
+  const take = (found: Period, wordsBefore: string) => {
+    const period = extend(found, wordsBefore, view.today);
+    const [from, to] = [period.from, period.to].map(bounded).sort();
+    periods.push({ ...period, from, to });
     return WHEN;
   };
 
+  let rest = text.replace(/\bbetween (.+?) and\b/, 'from $1 to');
   for (const [pattern, resolve] of RULES)
     rest = rest.replace(pattern, (_, ...parts) =>
-      take(resolve(view, ...parts), parts.at(-1).slice(0, parts.at(-2))),
+      take(resolve(view, ...parts), rest.slice(0, parts.at(-2))),
     );
 
-  for (const date of en.casual.parse(rest, parseISO(`${view.today}T12:00`)).reverse()) {
+  for (const date of en.GB.parse(rest, parseISO(`${view.today}T12:00`)).reverse()) {
     const namesDay = (['day', 'weekday', 'month'] as const).some((part) =>
       date.start.isCertain(part),
     );
@@ -198,10 +233,6 @@ export function readPeriods(text: string, view: Viewpoint): { periods: Period[];
   if (periods.length === 0 && implied) periods.push(whole(implied[1], view.today));
   return { periods, rest };
 }
-
-const RULES = SPANS.map(
-  ([pattern, resolve]) => [new RegExp(`\\b(?:${pattern})\\b`, 'g'), resolve] as const,
-);
 
 /** "today", "on Fri 8 Jan", "last week (28 Dec to 3 Jan)". */
 export function describePeriod({ from, to, unit }: Period, today: string): string {
@@ -216,5 +247,5 @@ export function describePeriod({ from, to, unit }: Period, today: string): strin
   if (from === to)
     return ['yesterday', 'today', 'tomorrow'][offset] ?? `on ${show(from, 'EEE d MMM')}`;
   const span = `${show(from, 'd MMM')} to ${show(to, 'd MMM')}`;
-  return offset < 0 ? `from ${span}` : `${['last', 'this', 'next'][offset]} ${unit} (${span})`;
+  return offset < 0 ? `from ${span}` : `${AROUND_NOW[offset]} ${unit} (${span})`;
 }

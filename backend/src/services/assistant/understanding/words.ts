@@ -66,7 +66,7 @@ export function createSpeller(counts: Map<string, number>): (word: string) => st
   const known = [...counts.keys()];
   return (word) => {
     if (counts.has(word) || word.length < 3 || /\d/.test(word)) return word;
-    const allowed = word.length < 7 ? 1 : 2;
+    const allowed = word.length < 8 ? 1 : 2;
     const near = known.filter(
       (other) =>
         other[0] === word[0] &&
