@@ -1,4 +1,6 @@
+import { timeZoneSchema } from '@shelf-audit/core';
 import { format, isExists } from 'date-fns';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 /** Each reads a cell's trimmed text. Pipe it into the field's own schema for its limits. */
@@ -38,6 +40,20 @@ export const wholeNumberCell = cell((text, refuse) => {
     ? parseInt(digits, 10)
     : refuse('is not a whole number.');
 });
+
+/** "80" and "80%" are the same. A spreadsheet may have saved that as 0.8, so fractions are refused. */
+export const percentCell = cell((text, refuse) =>
+  /^0?[.,]\d*[1-9]\d*$/.test(text)
+    ? refuse('looks like a fraction. Write a percentage, such as 80.')
+    : text,
+).pipe(decimalCell);
+
+// Asking Intl is slow, and a file repeats a few zones on every row.
+const isTimeZone = memoize((text: string) => timeZoneSchema.safeParse(text).success);
+
+export const timeZoneCell = cell((text, refuse) =>
+  isTimeZone(text) ? text : refuse('is not a time zone. Write one such as Europe/Oslo.'),
+);
 
 export const yesNoCell = z.stringbool({
   truthy: ['true', 'yes', 'y', 't', '1', '1.0', 'x'],

@@ -1,11 +1,12 @@
+import { IMPORT_LIMITS, plainMessage } from '@shelf-audit/core';
 import { maxBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { readGrid, type Grid } from './grids';
 import { TableError, type TableProblem } from './problems';
 
-export const MAX_TABLE_BYTES = 20 * 1024 * 1024;
-export const MAX_TABLE_ROWS = 100_000;
+const { fileBytes: MAX_TABLE_BYTES, rows: MAX_TABLE_ROWS } = IMPORT_LIMITS;
 const HEADER_WITHIN_ROWS = 30;
+const WORDING = { error: plainMessage };
 
 export interface Column {
   /** The template's header, then its synonyms, surest first. */
@@ -27,6 +28,8 @@ export interface Table<Of extends Columns> {
   problems: TableProblem[];
   /** The columns that the file has, with their headers as written there. */
   headers: Partial<Record<keyof Of, string>>;
+  /** The headers of the file's other columns. */
+  ignored: string[];
 }
 
 const headerKey = (header: string) => header.toLowerCase().replace(/\(.*\)|[^\p{L}\p{N}]/gu, '');
@@ -100,14 +103,24 @@ export async function readTable<const Of extends Columns>(
     column: header.cells[position].trim(),
   }));
   const headers = Object.fromEntries(fields.map(({ name, column }) => [name, column]));
-  const table: Table<Of> = { rows: [], problems: [], headers: headers as Table<Of>['headers'] };
+  const ignored = header.cells.filter(
+    (text, index) => text.trim() && !fields.some(({ position }) => position === index),
+  );
+  const table: Table<Of> = {
+    rows: [],
+    problems: [],
+    headers: headers as Table<Of>['headers'],
+    ignored,
+  };
   for (const { row, cells } of body) {
     // A long list often repeats its header on each printed page.
     if (fields.every(({ position, column }) => cells[position] === column)) continue;
     const problems: TableProblem[] = [];
     const values: Record<string, unknown> = {};
     for (const { name, position, column } of fields) {
-      const parsed = cells[position] ? columns[name].cell.safeParse(cells[position]) : undefined;
+      const parsed = cells[position]
+        ? columns[name].cell.safeParse(cells[position], WORDING)
+        : undefined;
       if (parsed?.error) problems.push({ row, column, message: parsed.error.issues[0].message });
       else if (!parsed && !columns[name].optional)
         problems.push({ row, column, message: 'The cell is empty.' });

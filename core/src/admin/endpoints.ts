@@ -29,7 +29,6 @@ export const recordFilterSchema = z.object({
   userId: idSchema.optional(),
   storeId: idSchema.optional(),
   skuId: idSchema.optional(),
-  planogramId: idSchema.optional(),
   worklistId: idSchema.optional(),
   role: roleSchema.optional(),
   inField: z.stringbool().optional(),
@@ -95,7 +94,7 @@ const kept = <Item extends z.ZodType, Input extends z.ZodType>(record: Item, inp
 
 const named = kept(records.namedRecordSchema, inputs.namedInputSchema);
 
-/** The calls of each kind of record. Visits are deleted, never archived. */
+/** The calls of each kind of record. Nothing is deleted: an archived user is deactivated, a visit cancelled. */
 export const recordEndpoints = {
   territories: recordCalls('territories', 'territory', named),
   distributors: recordCalls('distributors', 'distributor', named),
@@ -150,26 +149,12 @@ export const adminEndpoints = {
     query: recordFilterSchema,
     response: z.array(idSchema),
   },
-  deleteVisit: {
-    method: 'DELETE',
-    url: '/admin/visits/:id',
-    summary: 'Delete a visit on which nothing is recorded',
-    params,
-    response: ok,
-  },
   addPicture: {
     method: 'POST',
     url: '/admin/pictures',
     summary: 'Add the raw body as a reference picture of `skuId`, or of the SKU that `path` names',
     query: z.object({ path: z.string().min(1).max(1000), skuId: idSchema.optional() }),
     response: addedPictureSchema,
-  },
-  removePicture: {
-    method: 'DELETE',
-    url: '/admin/pictures/:id',
-    summary: 'Stop using a reference picture',
-    params,
-    response: ok,
   },
   listMaterial: listCall('dataset-captures', records.materialRecordSchema),
   acceptMaterial: {

@@ -5,7 +5,7 @@ const MB = 1024 * 1024;
 
 export const IMPORT_LIMITS = {
   fileBytes: 20 * MB,
-  rows: 50_000,
+  rows: 100_000,
   /** How many problems, and how many changes, a report lists. */
   listed: 100,
 } as const;
@@ -14,13 +14,12 @@ export const importKindSchema = z.enum(['skus', 'stores', 'planograms', 'visits'
 export type ImportKind = z.infer<typeof importKindSchema>;
 
 export const importOptionsSchema = z.object({
-  fileName: z.string().min(1).max(300),
   /** A preview changes nothing. */
   mode: z.enum(['preview', 'apply']).default('preview'),
   /** Which shelf a planogram file calls 1. */
   tiersFrom: z.enum(['top', 'bottom']).optional(),
   /** How to read 01/02/2027. */
-  dateOrder: z.enum(['dmy', 'mdy']).optional(),
+  dateOrder: z.enum(['day-first', 'month-first']).optional(),
   /** For a planogram file with no planogram column. */
   planogramName: nameSchema.optional(),
   /** For new stores whose row names none. */

@@ -39,12 +39,11 @@ export const passwordInputSchema = z.object({ password: newPasswordSchema });
 export const newUserInputSchema = userInputSchema.extend(passwordInputSchema.shape);
 export type NewUserInput = z.infer<typeof newUserInputSchema>;
 
+/** The brand's own number for a store, by which imports know it. */
+export const storeCodeSchema = z.string().trim().max(100);
+
 export const storeInputSchema = storeSchema.omit({ id: true }).extend({
-  /** The brand's own number for the store, by which imports know it. */
-  code: z
-    .string()
-    .trim()
-    .max(100)
+  code: storeCodeSchema
     .nullable()
     .default(null)
     .transform((code) => code || null),

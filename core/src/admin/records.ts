@@ -52,6 +52,7 @@ export const worklistRecordSchema = namedSchema.extend({
 export type WorklistRecord = z.infer<typeof worklistRecordSchema>;
 
 export const visitRecordSchema = z.object({
+  ...archivable,
   id: idSchema,
   userId: idSchema,
   storeId: idSchema,
@@ -70,9 +71,10 @@ export const materialRecordSchema = z.object({
   userId: idSchema,
   capturedAt: instantSchema,
   qualityFlags: z.array(qualityFlagSchema),
+  /** A photo's takes `?size=small` or `large`. */
   url: z.string(),
-  /** The reference picture made from it, once accepted. */
-  pictureId: idSchema.nullable(),
+  /** It serves as a reference picture. */
+  accepted: z.boolean(),
 });
 export type MaterialRecord = z.infer<typeof materialRecordSchema>;
 
@@ -93,21 +95,10 @@ export const auditRecordSchema = z.object({
 export type AuditRecord = z.infer<typeof auditRecordSchema>;
 
 export const overviewSchema = z.object({
-  counts: z.record(
-    z.enum([
-      'territories',
-      'distributors',
-      'stores',
-      'skus',
-      'pictures',
-      'planograms',
-      'reps',
-      'visits',
-    ]),
-    z.int(),
-  ),
+  counts: z.record(z.enum(['stores', 'skus', 'pictures', 'planograms', 'reps', 'visits']), z.int()),
   warnings: z.array(
-    z.object({ resource: z.enum(['skus', 'planograms', 'users']), id: idSchema, text: z.string() }),
+    z.object({ resource: z.enum(['skus', 'users']), id: idSchema, text: z.string() }),
   ),
+  warningCount: z.int(),
 });
 export type Overview = z.infer<typeof overviewSchema>;
