@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import sharp from 'sharp';
 import { PORT } from './settings';
 
 const CAMERA_FILE = path.join(tmpdir(), `shelf-audit-camera-${PORT}.mjpeg`);
@@ -16,4 +16,10 @@ export const launchOptions = {
 };
 
 /** Sets what the fake camera sees from the next time that it is opened. */
-export const pointCameraAt = (jpeg: Buffer): Promise<void> => writeFile(CAMERA_FILE, jpeg);
+export async function pointCameraAt(picture: Buffer): Promise<void> {
+  const upright = sharp(picture).autoOrient();
+  const { width, height } = (await upright.metadata()).autoOrient;
+  // With an odd width or height, Chromium shows black.
+  const even = { left: 0, top: 0, width: width - (width % 2), height: height - (height % 2) };
+  await upright.extract(even).jpeg({ quality: 95 }).toFile(CAMERA_FILE);
+}
