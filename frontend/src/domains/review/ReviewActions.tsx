@@ -19,16 +19,15 @@ export function ReviewActions({ auditId }: { auditId: string }) {
   async function decide(decision: Review) {
     if (review.isPending) return;
     try {
-      await review.mutateAsync(decision);
+      const { status, learnedReferences } = await review.mutateAsync(decision);
+      setRejecting(false);
+      // The queue no longer leads here, so stay while there are new pictures to look over.
+      if (learnedReferences.length === 0) goBack();
+      notify.success(status === 'approved' ? 'Audit approved' : 'Audit sent back for a retake');
     } catch (failure) {
       if (isConflict(failure)) setRejecting(false);
-      return notify.failure("Your review wasn't saved", failure);
+      notify.failure("Your review wasn't saved", failure);
     }
-    setRejecting(false);
-    goBack();
-    notify.success(
-      decision.decision === 'approve' ? 'Audit approved' : 'Audit sent back for a retake',
-    );
   }
 
   function reject() {

@@ -98,7 +98,7 @@ export function trace(audit: ScoredAudit, subject: Subject): Spotlight | null {
       );
       if (fixes.length === 0) return null;
       const own = facings.filter((box) => box.skuId === subject.skuId);
-      return lit(fixes[0].detail, own, slotsOf(fixes));
+      return lit(`Tier ${subject.tier} · ${fixes[0].detail}`, own, slotsOf(fixes));
     }
     case 'placed': {
       const entry = insights.tiers

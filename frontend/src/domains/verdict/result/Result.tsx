@@ -112,6 +112,7 @@ export function Result({ audit, offer, onRefresh }: Props) {
         <PinnedPhoto {...traceable} onOpen={(box) => setInspected({ box })} />
         <View style={styles.details}>
           <Questions title="Could change the verdict" questions={decisive} {...asking} />
+          <LearnedPictures audit={audit} />
           <FixList {...traceable} />
           <BeforeAndAfter audit={audit} />
           <SkuTable {...traceable} />
@@ -120,7 +121,7 @@ export function Result({ audit, offer, onRefresh }: Props) {
           <ShareBars {...traceable} />
           <TierList {...traceable} />
           <Corrections {...traceable} />
-          <LearnedPictures audit={audit} />
+
           <CaptureFacts audit={audit} />
           {offer.delete && <DeleteAudit id={audit.id} />}
         </View>

@@ -14,6 +14,9 @@ const TONES: Record<Line['status'], Tone> = {
   extra: 'neutral',
 };
 
+const ROWS_SHOWN = 20;
+const EXTRAS_SHOWN = 2;
+
 /** Two columns of counts, or their headings. */
 export function Counts({ planned, found }: { planned: number | string; found: number | string }) {
   const heading = typeof planned === 'string';
@@ -36,8 +39,9 @@ export function Counts({ planned, found }: { planned: number | string; found: nu
 
 export function SkuTable({ audit, evidence }: Traceable) {
   const skus = indexSkus(audit.skus);
+  const planned = audit.lines.filter((line) => line.expected > 0).length;
   return (
-    <Section title="Facings by SKU" aside={`${audit.passThreshold}% needed, none missing`}>
+    <Section title="Facings by SKU" aside={`Pass mark ${audit.passThreshold}%`}>
       <Rows>
         <View aria-hidden style={styles.head}>
           <AppText variant="caption" ink="secondary">
@@ -46,7 +50,7 @@ export function SkuTable({ audit, evidence }: Traceable) {
           <Counts planned="Expected" found="Found" />
         </View>
         <Rule />
-        <Some of={audit.lines} first={15}>
+        <Some of={audit.lines} first={Math.min(planned + EXTRAS_SHOWN, ROWS_SHOWN)}>
           {({ skuId, expected, found, status }) => (
             <TraceRow
               key={skuId}

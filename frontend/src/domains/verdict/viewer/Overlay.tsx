@@ -1,3 +1,4 @@
+import type { Rect } from '@shelf-audit/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { font } from '@/theme';
@@ -41,6 +42,8 @@ function Tags({ marks }: { marks: Mark[] }) {
   );
 }
 
+const placeOf = ({ x, y }: Rect) => `${x} ${y}`;
+
 interface Props {
   stage: Stage;
   coarse: Gaze;
@@ -63,6 +66,7 @@ export function Overlay({ stage, coarse, marks, spotlight, testID }: Props) {
   const placed = placeOn(canvas, marks);
   const boxes = placeOn(canvas, spotlight?.boxes ?? []);
   const slots = placeOn(canvas, spotlight?.slots ?? []);
+  const lit = new Set([...boxes, ...slots].map(placeOf));
   const dimmed = !!spotlight && spotlight.boxes.length + spotlight.slots.length > 0;
 
   return (
@@ -84,11 +88,12 @@ export function Overlay({ stage, coarse, marks, spotlight, testID }: Props) {
         {MARK_KINDS.map((kind) => (
           <MarkShapes key={kind} kind={kind} rects={placed.filter((mark) => mark.kind === kind)} />
         ))}
-        <Tags marks={placed} />
+        <Tags marks={dimmed ? placed.filter((mark) => lit.has(placeOf(mark))) : placed} />
         {dimmed && (
           <Path
             d={outlinePath([{ x: 0, y: 0, w: width, h: height }, ...boxes, ...slots])}
-            fill={ON_PHOTO.scrim}
+            fill={ON_PHOTO.page}
+            fillOpacity={0.6}
             fillRule="evenodd"
           />
         )}

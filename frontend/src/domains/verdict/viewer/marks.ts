@@ -1,11 +1,11 @@
 import {
   isCounted,
   overlapArea,
-  skuName,
   UNREADABLE_WORDS,
   type Audit,
   type Box,
   type Rect,
+  type Sku,
   type SkuIndex,
 } from '@shelf-audit/core';
 import { range } from 'es-toolkit';
@@ -32,6 +32,13 @@ export interface Mark extends Rect {
 
 type Findings = Pick<Audit, 'boxes' | 'gaps' | 'unreadable'>;
 
+/** The pack shows its brand, and a tag has room only for what tells it from its neighbours. */
+function shortName(sku: Sku | undefined): string {
+  if (!sku) return MARK_LABELS.unknown;
+  const branded = sku.name.toLowerCase().startsWith(`${sku.brand.toLowerCase()} `);
+  return branded ? sku.name.slice(sku.brand.length + 1) : sku.name;
+}
+
 export function listMarks({ boxes, gaps, unreadable }: Findings, skus: SkuIndex): Mark[] {
   const kindOf = (box: Box): MarkKind => {
     if (!isCounted(box)) return 'uncounted';
@@ -48,7 +55,7 @@ export function listMarks({ boxes, gaps, unreadable }: Findings, skus: SkuIndex)
     ...boxes.map((box) => ({
       ...box,
       kind: kindOf(box),
-      label: box.skuId === null ? 'Unknown' : skuName(skus, box.skuId),
+      label: shortName(skus.get(box.skuId ?? '')),
       sign: box.doubtful ? '?' : undefined,
     })),
   ];
@@ -109,13 +116,13 @@ export const hatchPath = (rects: Rect[], slope: 'rising' | 'falling'): string =>
     )
     .join('');
 
-export const TAG = { height: 16, fontSize: 11, letterWidth: 6.4, padding: 3 };
-const FEWEST_LETTERS = 7;
+export const TAG = { height: 16, fontSize: 11, letterWidth: 6.6, padding: 3 };
+const FEWEST_LETTERS = 9;
 
 /** As much of the mark's name as fits its width in points, or only its sign, or nothing. */
 export function tagText({ w, h, label, sign }: Mark): string {
   const letters = Math.floor((w - 2 * TAG.padding) / TAG.letterWidth);
-  if (letters < FEWEST_LETTERS || h < 2 * TAG.height) return sign ?? '';
   const text = Array.from(sign ? `${sign} ${label}` : label);
+  if (letters < Math.min(text.length, FEWEST_LETTERS) || h < 2 * TAG.height) return sign ?? '';
   return (text.length > letters ? [...text.slice(0, letters - 1), '…'] : text).join('');
 }

@@ -99,9 +99,9 @@ export function spanBetween(from: Point, to: Point): Rect {
   };
 }
 
-const TARGET_FILL = 0.7;
+const TARGET_FILL = 0.6;
 /** Close enough to read a pack, wide enough to see its neighbours. */
-const MAX_FRAMING_ZOOM = 3.5;
+const MAX_FRAMING_ZOOM = 4;
 
 export function gazeAt(stage: Stage, target: Rect): Gaze {
   const { frame, fitted } = stage;
