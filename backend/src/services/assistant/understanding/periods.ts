@@ -204,6 +204,16 @@ const RULES = SPANS.map(
 const bounded = (day: string) =>
   /^[01]/.test(day) ? EARLIEST : /^20\d\d-/.test(day) ? day : LATEST;
 
+/** chrono-node reads "from 1" as a time of day, and the end of "dec 1 to dec 15" as a year. */
+const toPlainRanges = (text: string) =>
+  text
+    .replace(/\bbetween (.+?) and\b/, '$1 to')
+    .replace(/\bfrom (?=\d)/, '')
+    .replace(
+      /\b(\p{L}{3,9}) (\d\d?(?:st|nd|rd|th)?) to (\p{L}{3,9}) (\d\d?(?:st|nd|rd|th)?)\b/u,
+      '$2 $1 to $4 $3',
+    );
+
 /** The periods that lower-case `text` names, and the text with each replaced by a marker. */
 export function readPeriods(text: string, view: Viewpoint): { periods: Period[]; rest: string } {
   const periods: Period[] = [];
@@ -214,7 +224,7 @@ export function readPeriods(text: string, view: Viewpoint): { periods: Period[];
     return WHEN;
   };
 
-  let rest = text.replace(/\bbetween (.+?) and\b/, 'from $1 to');
+  let rest = toPlainRanges(text);
   for (const [pattern, resolve] of RULES)
     rest = rest.replace(pattern, (_, ...parts) =>
       take(resolve(view, ...parts), rest.slice(0, parts.at(-2))),
