@@ -39,3 +39,7 @@ export const rootCause = (error: unknown): NodeJS.ErrnoException =>
   error instanceof Error && error.cause instanceof Error
     ? rootCause(error.cause)
     : (error as NodeJS.ErrnoException);
+
+/** From the file system, or PostgreSQL's `disk_full`. */
+export const isDiskFull = (error: unknown): boolean =>
+  /^(ENOSPC|EDQUOT|53100)$/.test(rootCause(error).code ?? '');

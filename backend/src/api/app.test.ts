@@ -35,7 +35,8 @@ const get = (url) => server.call(null, `GET ${url}`);
 describe('pages', () => {
   it('lead from the root to the app, and give it for any of its screens', async () => {
     expect((await get('/')).headers.location).toBe('/app/');
-    for (const url of ['/app', '/app/', '/app/audit/123?at=1.5']) {
+    expect((await get('/app')).headers.location).toBe('/app/');
+    for (const url of ['/app/', '/app/audit/123?at=1.5']) {
       const page = await get(url);
       expect([page.statusCode, page.body, page.headers['cache-control']]).toEqual([
         200,
@@ -102,6 +103,8 @@ it('limits the rate for each user, not for their address', async () => {
   const refused = await server.call(busy, 'GET /me');
   expect([refused.statusCode, Number(refused.headers['retry-after']) > 0]).toEqual([429, true]);
   expect((await server.call(org.supervisor, 'GET /me')).statusCode).toBe(200);
+  for (let count = 0; count <= REQUESTS_PER_MINUTE; count++)
+    expect((await get('/health')).statusCode).toBe(200);
 });
 
 it('finds SKUs by words of their name, brand or code, taking wildcards as text', async () => {

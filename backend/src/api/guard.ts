@@ -15,7 +15,7 @@ declare module 'fastify' {
 }
 
 /** Runs before the body is read: checks the token, then the rate, then the role. */
-export function guard(app: FastifyInstance, ctx: Context, access: Access) {
+export function guard(app: FastifyInstance, ctx: Context, access: Access, unmetered = false) {
   return async (request: FastifyRequest): Promise<void> => {
     if (access !== 'public') {
       const claims = await request.jwtVerify<TokenClaims>().catch(() => {
@@ -23,8 +23,8 @@ export function guard(app: FastifyInstance, ctx: Context, access: Access) {
       });
       request.caller = await signedInUser(ctx.db, claims);
     }
-    const rate = await app.countRequest(request);
-    if (!rate.isAllowed && rate.isExceeded)
+    const rate = unmetered ? undefined : await app.countRequest(request);
+    if (rate && !rate.isAllowed && rate.isExceeded)
       throw new Refusal(429, 'too_many_requests', 'Too many requests. Try again in a minute.', {
         retryAfterSeconds: rate.ttlInSeconds,
       });

@@ -4,7 +4,8 @@ import { VERSION } from '../paths';
 import type { Routes } from './router';
 
 export const healthRoutes: Routes = (router, ctx) => {
-  router.json(endpoints.health, 'public', async () => {
+  // Every phone behind a mobile carrier's one address polls this.
+  router.json({ ...endpoints.health, unmetered: true }, 'public', async () => {
     await ctx.db.execute(sql`select 1`);
     return { status: 'ok' as const, version: VERSION };
   });

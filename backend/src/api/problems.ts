@@ -1,10 +1,8 @@
 import type { Problem } from '@shelf-audit/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { invalid, Refusal, rootCause } from '../errors';
+import { invalid, isDiskFull, Refusal, rootCause } from '../errors';
 
-/** From the file system, and PostgreSQL's `disk_full`. */
-const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 /** A refused connection, and PostgreSQL's classes for lost connections and shutdowns. */
 const DATABASE_DOWN = /^(ECONNREFUSED|08...|57P0.)$/;
 /** What PostgreSQL cannot store: a date in the year 0, or text with a NUL character. */
@@ -26,7 +24,7 @@ function asRefusal(error: FastifyError): Refusal {
     return new Refusal(statusCode, statusCode === 413 ? 'too_large' : 'invalid', error.message);
 
   const { code = '', message } = rootCause(error);
-  if (DISK_FULL.test(code))
+  if (isDiskFull(error))
     return new Refusal(507, 'disk_full', "The server's disk is full. Nothing was saved.");
   if (DATABASE_DOWN.test(code) || /connection (terminated|error)/i.test(message))
     return new Refusal(503, 'unavailable', 'The database cannot be reached. Try again shortly.');

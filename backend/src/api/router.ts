@@ -16,6 +16,8 @@ export interface Route extends Omit<Endpoint, 'method' | 'response'> {
   response?: z.ZodType;
   /** For a JSON body; 1 MB by default. */
   bodyLimit?: number;
+  /** Leaves it out of the rate limit. */
+  unmetered?: boolean;
 }
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -86,7 +88,10 @@ export class Router {
       url,
       schema,
       bodyLimit,
-      onRequest: [guard(this.app, this.ctx, access), ...(body ? [] : [leaveBodyUnread])],
+      onRequest: [
+        guard(this.app, this.ctx, access, route.unmetered),
+        ...(body ? [] : [leaveBodyUnread]),
+      ],
       handler: (request, reply) =>
         handler({
           user: request.caller,

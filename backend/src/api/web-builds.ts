@@ -14,6 +14,8 @@ async function serveBuild(app: FastifyInstance, prefix: string, root: string) {
     async (scope) => {
       scope.setNotFoundHandler((request, reply) => {
         const [pathname] = request.url.split('?');
+        // A service worker controls only the paths under its folder.
+        if (pathname === prefix) return reply.redirect(request.url.replace(prefix, `${prefix}/`));
         if (request.method !== 'GET' || path.extname(pathname)) throw notFound('file');
         if (!existsSync(path.join(root, 'index.html')))
           throw new Refusal(404, 'not_built', `${prefix} is not built. Run "make build".`);

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export type Bytes = Buffer | AsyncIterable<Buffer>;
@@ -15,6 +15,8 @@ export interface Arrival {
   bytes: number;
 }
 
+/** Uploads stop short of filling the disk, as the database may be on it too. */
+const RESERVE_BYTES = 64 * 2 ** 20;
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
 async function syncFolder(dir: string) {
@@ -43,6 +45,9 @@ export class MediaStore {
   /** Streams `source` to disk and lends it to `use`. It is removed unless `use` keeps it. */
   async receive<Result>(source: Bytes, use: (file: Arrival) => Promise<Result>): Promise<Result> {
     await mkdir(this.incomingDir, { recursive: true, mode: 0o700 });
+    const { bavail, bsize } = await statfs(this.incomingDir);
+    if (bavail * bsize < RESERVE_BYTES)
+      throw Object.assign(new Error(`The disk of ${this.root} is full.`), { code: 'ENOSPC' });
     const file = path.join(this.incomingDir, randomUUID());
     const hash = createHash('sha256');
     let bytes = 0;

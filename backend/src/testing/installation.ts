@@ -17,7 +17,7 @@ export const distinctCopy = (photo: Buffer): Buffer =>
 /** A data folder that holds an organisation with the drawn breakfast bay, for real processes to serve. */
 export async function install(settings: NodeJS.ProcessEnv = {}) {
   const dir = await mkdtemp(path.join(tmpdir(), 'shelf-audit-install-'));
-  const env = { DATA_DIR: dir, ANALYSIS_THREADS: '2', ...settings };
+  const env: NodeJS.ProcessEnv = { DATA_DIR: dir, ANALYSIS_THREADS: '2', ...settings };
   const ctx = await openContext(readConfig(env));
   const org = await makeOrg(ctx.db);
   const { planogramId } = await stockBreakfastBay(ctx, org).finally(ctx.close);

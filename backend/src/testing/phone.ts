@@ -28,7 +28,7 @@ export class Phone {
       },
       body: raw ? payload : JSON.stringify(payload),
       duplex: 'half',
-    });
+    } as RequestInit);
   }
 
   async json<Reply>(request: string, payload?: unknown): Promise<Reply> {

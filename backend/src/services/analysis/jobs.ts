@@ -66,19 +66,23 @@ export async function fail(db: Db, claim: AuditRow, failureReason: string): Prom
   await db.update(audits).set({ status: 'failed', failureReason }).where(stillClaimed(claim));
 }
 
-/** After a crash, the photo goes behind all others, in case it was the cause. */
-export async function tryAgainLater(ctx: Context, claim: AuditRow): Promise<void> {
-  if (claim.attempts >= MAX_ATTEMPTS)
-    return fail(ctx.db, claim, 'The server could not analyse this photo.');
-  await ctx.db.transaction(async (tx) => {
+/** Gives the photo back to the queue, behind all others. `attempts` are those held against it. */
+export function release(ctx: Context, claim: AuditRow, attempts: number): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
     const released = await tx
       .update(audits)
-      .set({ status: 'queued' })
+      .set({ status: 'queued', attempts })
       .where(stillClaimed(claim))
       .returning({ id: audits.id });
     if (released.length > 0) await ctx.queue.add(tx, claim.id, { priority: SECOND_TRY_PRIORITY });
   });
 }
+
+/** After a crash, of which the photo may have been the cause. */
+export const tryAgainLater = (ctx: Context, claim: AuditRow): Promise<void> =>
+  claim.attempts < MAX_ATTEMPTS
+    ? release(ctx, claim, claim.attempts)
+    : fail(ctx.db, claim, 'The server could not analyse this photo.');
 
 /** Queues again what a dead worker left unfinished. */
 export async function recoverAbandoned(ctx: Context, silentSeconds: number): Promise<void> {

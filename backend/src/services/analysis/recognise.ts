@@ -1,3 +1,4 @@
+import { Refusal } from '../../errors';
 import type { Context } from '../context';
 import { startPictureProcess, type PictureProcess } from '../pictures/process';
 import type { Recogniser, Recognition } from '../pictures/recognition';
@@ -15,8 +16,9 @@ export async function recognisePhoto(
 ): Promise<Recognition> {
   const references = await referencesInUse(ctx, orgId);
   // Apart from the photo, so that a large new catalogue does not run into the photo's time limit.
-  await recogniser.prepare(references).catch((error: Error) => {
-    throw new Error(`The reference pictures could not be loaded: ${error.message}`);
+  await recogniser.prepare(references).catch((error) => {
+    // A bad reference picture is no fault of this photo.
+    throw error instanceof Refusal ? new Error(`A reference picture: ${error.message}`) : error;
   });
   return recogniser.recognise(file, references);
 }

@@ -72,6 +72,16 @@ it('puts a photo that crashes the engine behind the others, and gives up on it i
   expect(statuses).toEqual(['failed', 'done', 'done']);
 });
 
+it('does not hold a full disk against a photo', async () => {
+  const id = await send('shelf');
+  const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  const cramped = cannedRecogniser(() => Promise.reject(full));
+  for (let round = 0; round <= MAX_ATTEMPTS; round++)
+    await expect(analyseWaiting(server, cramped)).rejects.toThrow(full);
+  await analyseWaiting(server, recogniser);
+  expect((await audit(id)).status).toBe('done');
+});
+
 it("does not make a rep wait behind another's backlog", async () => {
   for (const word of ['one', 'two', 'three']) await send(word);
   await send('in the aisle', { by: org.supervisor });

@@ -1,12 +1,12 @@
 import { desc, max, sql } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { referencePictures } from '../../db/schema';
-import { Refusal } from '../../errors';
+import { isDiskFull, Refusal } from '../../errors';
 import { storedFile } from '../captures/records';
 import type { Context } from '../context';
 import { CATALOGUES_KEPT, type Recogniser } from '../pictures/recognition';
 import { referencesInUse } from '../references';
-import { beat, claimNext, fail, finish, recoverAbandoned, tryAgainLater } from './jobs';
+import { beat, claimNext, fail, finish, recoverAbandoned, release, tryAgainLater } from './jobs';
 import { recognisePhoto } from './recognise';
 
 const HEARTBEAT_MS = 3000;
@@ -25,6 +25,10 @@ export async function analyseNext(ctx: Context, recogniser: Recogniser): Promise
     const { file } = storedFile(ctx, capture);
     await finish(ctx.db, audit, await recognisePhoto(ctx, recogniser, audit.orgId, file));
   } catch (error) {
+    if (isDiskFull(error)) {
+      await release(ctx, audit, audit.attempts - 1);
+      throw error;
+    }
     if (error instanceof Refusal) await fail(ctx.db, audit, error.message);
     else {
       ctx.log.error({ err: error, auditId: audit.id }, 'An analysis was cut short');
@@ -82,6 +86,7 @@ export async function startWorker(
         if ((await analyseNext(ctx, recogniser)) || (await warmNext())) continue;
       } catch (error) {
         if (!stopped) ctx.log.error({ err: error }, 'The analysis worker will try again');
+        await delay(POLL_MS);
       }
       const timer = setTimeout(wake, POLL_MS);
       await woken;

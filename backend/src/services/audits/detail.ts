@@ -38,7 +38,8 @@ function describeFindings({ auditId, shelf, score, ...kept }: Findings, passThre
       height: shelf.height,
       originalUrl: captureFileUrl(auditId),
       previewUrl: previewUrl(auditId),
-      overlayUrl: overlayUrl(auditId),
+      // The app keeps pictures by their URL, and a correction changes this one.
+      overlayUrl: `${overlayUrl(auditId)}?v=${kept.corrections.length}`,
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { addMinutes, differenceInSeconds } from 'date-fns';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { countOf } from '@shelf-audit/core';
@@ -13,19 +14,22 @@ const WINDOW_MINUTES = 15;
  */
 export const GUESS_LIMITS = { accountFromAddress: 10, account: 100, address: 1000 };
 
+/** Short whatever was typed, and no record of it. */
+const keyOf = (text: string) => createHash('sha256').update(text).digest('base64url');
+
 /** Counts the attempt first and takes it back unless it was wrong, so a burst cannot slip by. */
-export async function limitingGuesses<Result>(
+async function counting<Result>(
   db: Db,
   email: string,
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
   const now = new Date();
-  const pairKey = `${email} ${address}`;
+  const pairKey = keyOf(`${email} ${address}`);
   const limits = [
     { key: pairKey, max: GUESS_LIMITS.accountFromAddress },
-    { key: email, max: GUESS_LIMITS.account },
-    { key: address, max: GUESS_LIMITS.address },
+    { key: keyOf(email), max: GUESS_LIMITS.account },
+    { key: keyOf(address), max: GUESS_LIMITS.address },
   ];
   const { key, count, expiresAt } = signInAttempts;
   const counted: string[] = [];
@@ -70,6 +74,21 @@ export async function limitingGuesses<Result>(
   await takeBack();
   await db.delete(signInAttempts).where(eq(key, pairKey));
   return result;
+}
+
+const underWay = new Map<string, Promise<unknown>>();
+
+/** Attempts on one account take turns, or right passwords sent at once would fill the count. */
+export function limitingGuesses<Result>(
+  db: Db,
+  email: string,
+  address: string,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  const run = () => counting(db, email, address, attempt);
+  const turn = (underWay.get(email) ?? Promise.resolve()).then(run, run);
+  underWay.set(email, turn);
+  return turn.finally(() => underWay.get(email) === turn && underWay.delete(email));
 }
 
 export async function removeLapsedAttempts(db: Db): Promise<void> {
