@@ -40,6 +40,8 @@ export function dismissConfirmation(): boolean {
   return answer !== undefined;
 }
 
+const takeFocus = (dialog: View | null) => dialog?.focus();
+
 /** Draws the open question over the topmost layer, as iOS will not present two modals side by side. */
 export function Confirmable({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -54,7 +56,14 @@ export function Confirmable({ children }: { children: ReactNode }) {
       </View>
       {asking && (
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <View role="alertdialog" aria-modal aria-label={question.title} style={styles.dialog}>
+          <View
+            ref={takeFocus}
+            tabIndex={-1}
+            role="alertdialog"
+            aria-modal
+            aria-label={question.title}
+            style={styles.dialog}
+          >
             <ScrollView contentContainerStyle={styles.words}>
               <AppText variant="title" role="heading">
                 {question.title}
@@ -90,6 +99,8 @@ const useStyles = makeStyles((colors) => ({
     width: '100%',
     maxWidth: size.form,
     maxHeight: '90%',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     gap: space.sm,
     padding: space.lg,
     paddingBottom: space.md,

@@ -1,3 +1,4 @@
+import { isAwaitingAnalysis, type AuditSummary } from '@shelf-audit/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useOnline } from '@/services/connectivity';
 import { formatMoment } from '@/services/dates';
 import { space } from '@/theme';
 import { SyncBadge, type CaptureItem } from '../outbox';
+import { useAudit } from '../verdict/useAudit';
 import { FilterBar } from './FilterBar';
 import { isFiltered, type HistoryFilters } from './filters';
 import { useHistory, type HistoryEntry } from './useHistory';
@@ -39,12 +41,19 @@ function WaitingRow({ item, onPress }: { item: CaptureItem; onPress: () => void 
   );
 }
 
+/** Follows an audit that is still being analysed through to its verdict. */
+function ServerRow({ summary, onPress }: { summary: AuditSummary; onPress: () => void }) {
+  const analysing = isAwaitingAnalysis(summary.status);
+  const { data } = useAudit(summary.id, analysing);
+  return <AuditRow audit={analysing && data ? data : summary} onPress={onPress} />;
+}
+
 function renderEntry(entry: HistoryEntry) {
   const open = () => router.push(`/audit/${entry.id}?readOnly=1`);
   return (
     <View testID="history-entry">
       {'audit' in entry ? (
-        <AuditRow audit={entry.audit} onPress={open} />
+        <ServerRow summary={entry.audit} onPress={open} />
       ) : (
         <WaitingRow item={entry.waiting} onPress={open} />
       )}

@@ -45,7 +45,7 @@ export function PlanogramSheet({ planogram, skus, onClose }: Props) {
         <ListRow
           leading={<ProtectedImage path={sku?.refImageUrl ?? null} style={styles.pack} />}
           title={skuName(index, item.skuId)}
-          detail={sku?.brand}
+          detail={sku?.code}
           trailing={<AppText variant="label">{countOf(item.expectedFacings, 'facing')}</AppText>}
         />
       </View>

@@ -1,5 +1,4 @@
-import { formatPct, isAwaitingAnalysis, type Task, type Visit } from '@shelf-audit/core';
-import { useQuery } from '@tanstack/react-query';
+import { formatPct, type Task, type Visit } from '@shelf-audit/core';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -17,10 +16,9 @@ import {
   Tappable,
   VERDICT_PILLS,
 } from '@/components/ui';
-import { api } from '@/services/api';
-import { keys } from '@/services/cache';
 import { size, space } from '@/theme';
 import { useQueuedCapture } from '../outbox';
+import { useAudit } from '../verdict/useAudit';
 import { openCamera } from './links';
 import { PlanogramSheet } from './PlanogramSheet';
 
@@ -29,20 +27,12 @@ interface Props {
   task: Task;
 }
 
-const POLL_MS = 2000;
-
 const describe = (task: Task) =>
   `${task.required ? 'Required' : 'Optional'} · ${task.done ? 'Done' : 'To do'}`;
 
 function LatestAudit({ id, bay }: { id: string; bay: string }) {
   const queued = useQueuedCapture(id) !== undefined;
-  const { data: audit } = useQuery({
-    queryKey: keys.audits.one(id),
-    queryFn: ({ signal }) => api.getAudit({ params: { id } }, { signal }),
-    enabled: !queued,
-    refetchInterval: ({ state }) =>
-      state.data && isAwaitingAnalysis(state.data.status) ? POLL_MS : false,
-  });
+  const { data: audit } = useAudit(id, !queued);
   const status = queued ? 'queued' : audit?.status;
   const spoken = [`Result for ${bay}`, audit?.verdict, status && AUDIT_STATUS_PILLS[status].label];
 

@@ -46,7 +46,7 @@ function Retakes() {
   const shown = expanded ? due : due.slice(0, RETAKES_SHOWN);
   return (
     <>
-      <SectionLabel>Returned to you</SectionLabel>
+      <SectionLabel>Rejected, to retake</SectionLabel>
       {shown.map((audit) => (
         <RetakeCard key={audit.id} audit={audit} />
       ))}

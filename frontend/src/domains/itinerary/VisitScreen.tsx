@@ -31,19 +31,7 @@ function StoreCard({ visit }: { visit: Visit }) {
   const { store, tasks } = visit;
   return (
     <Panel>
-      <ListRow
-        icon="storefront-outline"
-        title={store.name}
-        detail={store.chain}
-        trailing={
-          <IconAction
-            icon="chatbubble-ellipses-outline"
-            ink="accent"
-            label="Ask about this store"
-            onPress={() => openAssistant('store', store.id)}
-          />
-        }
-      />
+      <ListRow icon="storefront-outline" title={store.name} detail={store.chain} />
       <View style={styles.line}>
         <AppText variant="label">{taskProgress(tasks)}</AppText>
         <Pill {...VISIT_STATUS_PILLS[visit.status]} />
@@ -119,7 +107,7 @@ export function VisitScreen() {
       action={
         visit && (
           <IconAction
-            icon="chatbubbles-outline"
+            icon="chatbubble-ellipses-outline"
             label="Ask about this visit"
             onPress={() => openAssistant('visit', id)}
           />
@@ -153,6 +141,12 @@ export function VisitScreen() {
                 <TaskCard key={task.planogramId ?? task.worklistId} visit={visit} task={task} />
               );
             })}
+            <ActionButton
+              label="Ask about this store"
+              icon="chatbubble-ellipses-outline"
+              variant="ghost"
+              onPress={() => openAssistant('store', visit.storeId)}
+            />
           </>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import type { Visit } from '@shelf-audit/core';
 import { queryOptions } from '@tanstack/react-query';
-import { api } from '@/services/api';
+import { api, toFailure } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
 
 export const dayQuery = (date: string) =>
@@ -15,19 +15,31 @@ export const dayQuery = (date: string) =>
     },
   });
 
+function findInDays(id: string) {
+  for (const [key, visits] of queryClient.getQueriesData<Visit[]>({ queryKey: keys.visits.days })) {
+    const visit = visits?.find((visit) => visit.id === id);
+    if (visit) return { visit, updatedAt: queryClient.getQueryState(key)?.dataUpdatedAt };
+  }
+}
+
+function dropFromDays(id: string): void {
+  queryClient.setQueriesData<Visit[]>({ queryKey: keys.visits.days }, (visits) =>
+    visits?.filter((visit) => visit.id !== id),
+  );
+}
+
 /** Starts from the copy in a cached day, so a visit that was never opened still opens offline. */
 export const visitQuery = (id: string) =>
   queryOptions({
     queryKey: keys.visits.one(id),
-    queryFn: ({ signal }) => api.getVisit({ params: { id } }, { signal }),
-    initialData() {
-      if (queryClient.getQueryState(keys.visits.one(id))?.error) return undefined;
-      return queryClient
-        .getQueriesData<Visit[]>({ queryKey: keys.visits.days })
-        .flatMap(([, visits]) => visits ?? [])
-        .find((visit) => visit.id === id);
-    },
-    initialDataUpdatedAt: () => Date.now() - 60_000,
+    queryFn: ({ signal }) =>
+      api.getVisit({ params: { id } }, { signal }).catch((error: unknown) => {
+        if (toFailure(error).withdrawn) dropFromDays(id);
+        throw error;
+      }),
+    initialData: () => findInDays(id)?.visit,
+    initialDataUpdatedAt: () => findInDays(id)?.updatedAt,
+    refetchOnMount: 'always',
   });
 
 /** Rejected audits that have not been retaken. */

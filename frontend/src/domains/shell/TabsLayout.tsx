@@ -1,7 +1,9 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '@/components/ui';
 import { useUser } from '@/services/account';
+import { keys, queryClient } from '@/services/cache';
 import { font, size, useLook } from '@/theme';
 import { useRetakesDue } from '../itinerary';
 import { useOutbox } from '../outbox';
@@ -10,7 +12,7 @@ type TabIcon = 'today' | 'time' | 'checkmark-done-circle' | 'stats-chart' | 'set
 
 const tab = (title: string, icon: TabIcon, attention = 0) => ({
   title,
-  tabBarAccessibilityLabel: attention ? `${title}, ${attention} to see to` : title,
+  tabBarAccessibilityLabel: attention ? `${title}, ${attention} needing attention` : title,
   tabBarBadge: attention || undefined,
   tabBarIcon: ({ focused }: { focused: boolean }) => (
     <Glyph
@@ -21,6 +23,22 @@ const tab = (title: string, icon: TabIcon, attention = 0) => ({
   ),
 });
 
+const SHOWN_BY_TAB: Record<string, QueryKey[]> = {
+  today: [keys.visits.days, keys.audits.rejected],
+  history: [keys.audits.lists],
+  review: [keys.audits.lists],
+  dashboard: [keys.dashboard.all],
+};
+
+/** Tabs stay mounted, so nothing else would refresh one when the user comes back to it. */
+function refreshTab(name: string): void {
+  for (const queryKey of SHOWN_BY_TAB[name] ?? [])
+    void queryClient.refetchQueries(
+      { queryKey, type: 'active', stale: true },
+      { cancelRefetch: false },
+    );
+}
+
 export function TabsLayout() {
   const { role } = useUser();
   const { colors } = useLook();
@@ -30,6 +48,7 @@ export function TabsLayout() {
 
   return (
     <Tabs
+      screenListeners={({ route }) => ({ focus: () => refreshTab(route.name) })}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

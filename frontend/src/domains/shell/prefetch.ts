@@ -1,19 +1,34 @@
-import type { Audit } from '@shelf-audit/core';
+import type { Audit, AuditSummary } from '@shelf-audit/core';
 import { focusManager } from '@tanstack/react-query';
 import { addDays, minutesToMilliseconds } from 'date-fns';
-import { compact, range, uniq } from 'es-toolkit';
+import { isEqual, pick, range } from 'es-toolkit';
 import { currentAccount } from '@/services/account';
 import { api } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
 import { isOnline, onConnectivityChange } from '@/services/connectivity';
 import { localDay } from '@/services/dates';
 import { pictureQuery } from '@/services/pictures';
+import { worklistsQuery } from '../dataset';
 import { choicesQuery, historyQuery } from '../history';
 import { dayQuery, rejectedQuery, visitQuery } from '../itinerary';
 
 const DAYS_AHEAD = 3;
 const RECENT_AUDITS = 10;
 const staleTime = minutesToMilliseconds(10);
+
+const cachedAudit = (id: string) => queryClient.getQueryData<Audit>(keys.audits.one(id));
+
+/** Saves mobile data: an audit is fetched again only when its row in a list has changed. */
+function isCachedAsListed(summary: AuditSummary): boolean {
+  const cached = cachedAudit(summary.id);
+  return !!cached && isEqual(pick(cached, Object.keys(summary) as (keyof AuditSummary)[]), summary);
+}
+
+const prefetchAudit = (id: string) =>
+  queryClient.prefetchQuery({
+    queryKey: keys.audits.one(id),
+    queryFn: () => api.getAudit({ params: { id } }),
+  });
 
 /** One request at a time, most needed first, so that the screen in use keeps the connection. */
 async function* prefetchSteps() {
@@ -26,11 +41,7 @@ async function* prefetchSteps() {
       staleTime,
     });
   if (currentAccount()?.user.datasetEnabled)
-    yield queryClient.prefetchQuery({
-      queryKey: keys.worklists,
-      queryFn: () => api.listWorklists(),
-      staleTime,
-    });
+    yield queryClient.prefetchQuery({ ...worklistsQuery, staleTime });
   yield queryClient.prefetchQuery({ ...choicesQuery, staleTime });
   const history = historyQuery({});
   yield queryClient.prefetchInfiniteQuery({ ...history, staleTime });
@@ -39,21 +50,14 @@ async function* prefetchSteps() {
   for (const { visitId } of rejected)
     yield queryClient.prefetchQuery({ ...visitQuery(visitId), staleTime });
 
-  const tasks = queryClient.getQueryData(today.queryKey)?.flatMap((visit) => visit.tasks) ?? [];
-  const recent =
-    queryClient.getQueryData(history.queryKey)?.pages[0].items.slice(0, RECENT_AUDITS) ?? [];
-  const auditIds = uniq([
-    ...compact(tasks.map((task) => task.auditId)),
-    ...[...rejected, ...recent].map(({ id }) => id),
-  ]);
-  for (const id of auditIds)
-    yield queryClient.prefetchQuery({
-      queryKey: keys.audits.one(id),
-      queryFn: () => api.getAudit({ params: { id } }),
-      staleTime,
-    });
-  for (const id of auditIds) {
-    const photo = queryClient.getQueryData<Audit>(keys.audits.one(id))?.photo;
+  const todays = queryClient.getQueryData(today.queryKey)?.map(({ id }) => id) ?? [];
+  const recent = (queryClient.getQueryData(history.queryKey)?.pages[0].items ?? []).filter(
+    ({ visitId }, index) => index < RECENT_AUDITS || todays.includes(visitId),
+  );
+  const audits = [...recent, ...rejected];
+  for (const summary of audits) if (!isCachedAsListed(summary)) yield prefetchAudit(summary.id);
+  for (const { id } of audits) {
+    const photo = cachedAudit(id)?.photo;
     if (photo) yield queryClient.prefetchQuery(pictureQuery(photo.previewUrl));
   }
 }

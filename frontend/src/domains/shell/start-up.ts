@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { AppState } from 'react-native';
-import { restoreAccount } from '@/services/account';
+import { followOtherTabs, restoreAccount } from '@/services/account';
 import { hideFromAppSwitcher } from '@/services/device/app-switcher';
 import { FONT_FILES } from '@/theme/fonts';
 import { armLock } from '../lock';
@@ -27,6 +27,7 @@ async function start(): Promise<void> {
   });
   await armLock();
   followAccount();
+  followOtherTabs();
   AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
   hideFromAppSwitcher().catch(console.warn);
   await fonts;

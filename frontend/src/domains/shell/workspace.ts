@@ -18,7 +18,7 @@ function openWorkspace({ user, server }: Account): () => void {
 
   queryClient.getQueryCache().clear();
   watchConnectivity(server);
-  void startOutbox(user.id);
+  startOutbox(user.id);
   const cache = persistCache(queryClient, user.id);
   void cache.restored.then(() => {
     if (closed) return;
@@ -32,7 +32,7 @@ function openWorkspace({ user, server }: Account): () => void {
     closed = true;
     useWorkspace.setState({ readyFor: null });
     stopPrefetching?.();
-    void stopOutbox();
+    stopOutbox();
     cache.stop();
     dismissConfirmation();
     queryClient.clear();

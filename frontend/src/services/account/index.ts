@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SignIn, User } from '@shelf-audit/core';
 import { useState } from 'react';
 import { create } from 'zustand';
+import { reloadOnChange } from '../device/reload';
 import { vault } from '../device/vault';
 import { defaultServer } from './default-server';
 
@@ -45,10 +46,18 @@ export function useUser(): User {
   return known;
 }
 
+const parseAccount = (stored: string | null) => (stored ? (JSON.parse(stored) as Account) : null);
+
 export async function readStoredAccount(): Promise<Account | null> {
-  const stored = await vault.read(ACCOUNT_KEY);
-  return stored ? (JSON.parse(stored) as Account) : null;
+  return parseAccount(await vault.read(ACCOUNT_KEY));
 }
+
+/** Signing in or out in one browser tab holds for all of them. */
+export const followOtherTabs = (): void =>
+  reloadOnChange(
+    ACCOUNT_KEY,
+    (stored) => parseAccount(stored)?.user.id !== currentAccount()?.user.id,
+  );
 
 /** Safe to repeat. Throws when the keychain cannot be read, which is not a sign-out. */
 export async function restoreAccount(): Promise<Account | null> {

@@ -23,6 +23,11 @@ export class ApiFailure extends Error {
     this.name = 'ApiFailure';
   }
 
+  /** The record is gone, or no longer the user's to see, so no copy of it may be shown. */
+  get withdrawn(): boolean {
+    return this.kind === 'forbidden' || this.kind === 'missing';
+  }
+
   /** Trying again later may work. */
   get transient(): boolean {
     return this.kind === 'unreachable' || this.kind === 'busy';

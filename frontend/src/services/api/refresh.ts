@@ -11,6 +11,9 @@ import { signedOut, toFailure } from './failure';
 /** Refreshes under way, by the refresh token that each spends. */
 const renewals = new Map<string, Promise<Account>>();
 
+/** Sending one of these again would look like theft to the server, and end the sign-in. */
+const spent = new Set<string>();
+
 export const isSameUser = (one: Account | null, other: Account): one is Account =>
   one?.user.id === other.user.id && one.server === other.server;
 
@@ -18,7 +21,8 @@ async function renew(stale: Account): Promise<Account> {
   const stillCurrent = () => currentAccount()?.refreshToken === stale.refreshToken;
   // Another browser tab may have spent our refresh token and stored its successor.
   const stored = await readStoredAccount().catch(() => null);
-  const { refreshToken, server } = isSameUser(stored, stale) ? stored : stale;
+  const { refreshToken, server } =
+    isSameUser(stored, stale) && !spent.has(stored.refreshToken) ? stored : stale;
 
   const renewed = await callEndpoint(
     anonymous,
@@ -30,6 +34,7 @@ async function renew(stale: Account): Promise<Account> {
     if (stillCurrent()) await forgetAccount({ expired: true });
     throw signedOut();
   });
+  spent.add(refreshToken);
   if (!stillCurrent()) throw signedOut();
   const account = { ...renewed, server };
   await saveAccount(account);

@@ -7,10 +7,7 @@ export const KEEP_FOR_MS = milliseconds({ days: 14 });
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, query) {
-      const { kind } = toFailure(error);
-      // What the user may no longer see must not live on in the cache.
-      if (kind === 'forbidden' || kind === 'missing')
-        query.setState({ data: undefined, dataUpdatedAt: 0 });
+      if (toFailure(error).withdrawn) query.setState({ data: undefined, dataUpdatedAt: 0 });
     },
   }),
   defaultOptions: {

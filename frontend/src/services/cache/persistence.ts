@@ -6,12 +6,13 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
-import { isToday, parseISO } from 'date-fns';
 import { partition, sortBy, throttle } from 'es-toolkit';
+import { localDay } from '../dates';
 import { KEEP_FOR_MS } from './client';
 import { keys } from './keys';
 
 const PREFIX = 'cache.';
+/** When a cached reply changes shape, raise this and convert the older entries in `restore`. */
 const FORMAT = 'v1';
 
 /** In characters. Android gives the app 6 MB, and 2 MB an entry; the rest is left to the outbox. */
@@ -36,9 +37,14 @@ interface Entry {
   updatedAt: number;
 }
 
-const rank = ({ queryKey }: Query) => KEPT.findIndex((kept) => partialMatchKey(queryKey, kept));
-const holdsToday = (query: Query) =>
-  rank(query) === 0 && isToday(parseISO(query.queryKey[2] as string));
+/** Lower is more needed. Today comes before all else, and days gone by after all else. */
+function rank({ queryKey }: Query): number | undefined {
+  const position = KEPT.findIndex((kept) => partialMatchKey(queryKey, kept));
+  if (position < 0) return undefined;
+  if (KEPT[position] !== keys.visits.days) return position;
+  const [day, today] = [queryKey.at(-1) as string, localDay()];
+  return day === today ? -1 : day < today ? KEPT.length : position;
+}
 
 const storageLock = new Mutex();
 const serialised = new WeakMap<object, string>();
@@ -52,11 +58,8 @@ function serialise({ queryKey, state }: Query): string {
 function chooseEntries(client: QueryClient, prefix: string): Map<string, string> {
   const candidates = client
     .getQueryCache()
-    .findAll({ predicate: (query) => query.state.data !== undefined && rank(query) >= 0 });
-  const byNeed = sortBy(candidates, [
-    (query) => (holdsToday(query) ? -1 : rank(query)),
-    (query) => -query.state.dataUpdatedAt,
-  ]);
+    .findAll({ predicate: (query) => query.state.data !== undefined && rank(query) !== undefined });
+  const byNeed = sortBy(candidates, [rank, (query) => -query.state.dataUpdatedAt]);
 
   const entries = new Map<string, string>();
   let room = CACHE_BUDGET.total;

@@ -3,3 +3,5 @@ export const openBeforeReload = {
   read: (): number | null => null,
   track: (_lastOpenAt: () => number | null) => () => {},
 };
+
+export function reloadOnChange(_key: string, _matters: (stored: string | null) => boolean): void {}

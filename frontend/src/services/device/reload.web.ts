@@ -15,3 +15,10 @@ export const openBeforeReload: typeof onPhone = {
     return () => window.removeEventListener('pagehide', save);
   },
 };
+
+/** Reloads the page when another tab changes a stored value in a way that matters. */
+export function reloadOnChange(key: string, matters: (stored: string | null) => boolean): void {
+  window.addEventListener('storage', (event) => {
+    if (event.key === key && matters(event.newValue)) location.reload();
+  });
+}
