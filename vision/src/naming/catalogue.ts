@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import pMap from 'p-map';
 import writeFileAtomic from 'write-file-atomic';
 import { EMBEDDING_LENGTH, GRID_BYTES, type Look, type Networks } from './networks';
-import { referencePicture } from './pictures';
+import { preparePackShot } from './pack-shot';
 
 export interface ReferenceFile {
   skuId: string;
@@ -30,7 +30,7 @@ export type CatalogueLoader = (
   onProgress?: (done: number, total: number) => void,
 ) => Promise<Catalogue>;
 
-/** Raise it when `referencePicture` or the layout of an entry changes. */
+/** Raise it when `preparePackShot` or the layout of an entry changes. */
 const ENTRY_FORMAT = 1;
 const HEADER_BYTES = (EMBEDDING_LENGTH + 1) * Float32Array.BYTES_PER_ELEMENT;
 /** About 420 MB. */
@@ -54,9 +54,9 @@ export function catalogueLoader(networks: Networks, cacheDir?: string): Catalogu
   const remembered = new LRUCache<string, Pack>({ max: PACKS_IN_MEMORY });
 
   async function describe(content: Buffer): Promise<Pack> {
-    const { pixels, aspect } = await referencePicture(content);
+    const { pixels, aspect } = await preparePackShot(content);
     const [look] = await networks.describe([pixels]);
-    return { ...look, aspect };
+    return { ...look, aspect: Math.fround(aspect) };
   }
 
   async function describeOnce(content: Buffer): Promise<Pack> {

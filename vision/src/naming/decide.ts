@@ -1,20 +1,52 @@
 import type { Facing } from '@shelf-audit/core';
-import type { Evidence } from './evidence';
+import { sortBy, sumBy } from 'es-toolkit';
+import { sigmoid, type Candidate, type Signals } from './signals';
+import fitted from './weights.json';
 
 export type Naming = Pick<Facing, 'skuId' | 'guesses' | 'doubtful'>;
 
-const sigmoid = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
+export type LeaderSignals = Signals & { margin: number; bias: number };
 
-export function decide(evidence: Evidence[]): Naming[] {
-  return evidence.map(({ matches }) => {
-    const guesses = matches
-      .slice(0, 3)
-      .map(({ skuId, logOdds }) => ({ skuId, score: sigmoid(logOdds + 1) }));
-    const score = guesses[0]?.score ?? 0;
-    return {
-      skuId: score >= 0.5 ? guesses[0].skuId : null,
-      guesses,
-      doubtful: score > 0.15 && score < 0.7,
-    };
-  });
+export interface Weights {
+  /** Which of the candidates it is, if it is any. */
+  choice: Signals;
+  /** Whether it is in the catalogue at all, going by the leading candidate. */
+  known: LeaderSignals;
+}
+
+const GUESSES = 3;
+const WIDEST_MARGIN = 6;
+const NAMED_FROM = 0.5;
+const LEAST_CHOICE = 0.34;
+const DOUBTFUL = { from: 0.15, to: 0.7 };
+
+export const weigh = <Name extends string>(
+  signals: Record<Name, number>,
+  weights: Record<Name, number>,
+) => sumBy(Object.keys(weights) as Name[], (name) => signals[name] * weights[name]);
+
+/** Orders a facing's candidates, of which there is at least one, and shares the odds among them. */
+export function rank(candidates: Candidate[], choice: Signals) {
+  const weighed = candidates.map((one) => ({ ...one, merit: weigh(one.signals, choice) }));
+  const ranked = sortBy(weighed, [({ merit }) => -merit]);
+  const odds = (merit: number) => Math.exp(merit - ranked[0].merit);
+  const total = sumBy(ranked, ({ merit }) => odds(merit));
+  const margin = Math.min(ranked[0].merit - (ranked[1]?.merit ?? -Infinity), WIDEST_MARGIN);
+  const leader: LeaderSignals = { ...ranked[0].signals, margin, bias: 1 };
+  return { leader, ranked: ranked.map((one) => ({ ...one, share: odds(one.merit) / total })) };
+}
+
+export function decide(candidates: Candidate[], weights: Weights = fitted): Naming {
+  if (candidates.length === 0) return { skuId: null, guesses: [], doubtful: false };
+  const { ranked, leader } = rank(candidates, weights.choice);
+  const known = sigmoid(weigh(leader, weights.known));
+  const guesses = ranked
+    .slice(0, GUESSES)
+    .map(({ skuId, share }) => ({ skuId, score: known * share }));
+  const [{ skuId, score }] = guesses;
+  return {
+    skuId: known >= NAMED_FROM && ranked[0].share >= LEAST_CHOICE ? skuId : null,
+    guesses,
+    doubtful: score > DOUBTFUL.from && score < DOUBTFUL.to,
+  };
 }

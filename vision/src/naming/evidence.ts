@@ -1,8 +1,9 @@
-import { uniqBy } from 'es-toolkit';
-import type { Catalogue, Pack, Reference } from './catalogue';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import type { Catalogue, Pack } from './catalogue';
+import type { Place, SeenFacing } from './facings';
 import { likeness, type Look, type Networks } from './networks';
 
-/** How one facing compares with the best-fitting reference of one SKU. */
+/** How a facing compares with the reference of one SKU that fits it best. */
 export interface Match {
   skuId: string;
   logOdds: number;
@@ -18,36 +19,73 @@ export interface Peer {
 }
 
 export interface Evidence {
-  /** Best first, one per SKU. */
+  place: Place;
+  /** Strongest first, one per SKU. */
   matches: Match[];
   peers: Peer[];
 }
 
-const SKUS_COMPARED = 6;
+const REFERENCES_COMPARED = 8;
+const PEERS_COMPARED = 3;
+/** A reference this much less alike than the nearest is not worth comparing. */
+const OUT_OF_THE_RUNNING = 0.35;
+const LEAST_PEER_LIKENESS = 0.5;
 
-function shortlist(facing: Look, references: Reference[]): Reference[] {
-  const likenesses = Float32Array.from(references, (reference) => likeness(facing, reference));
-  const cut = likenesses.toSorted().at(-SKUS_COMPARED) ?? -1;
-  return references.filter((_, index) => likenesses[index] >= cut);
+export const strength = (match: Match): number => match.logOdds + 5 * match.likeness;
+
+/** The `count` looks most like this one, nearest first. */
+function nearest(look: Look, others: Look[], count: number) {
+  const found: { index: number; likeness: number }[] = [];
+  others.forEach((other, index) => {
+    const alike = likeness(look, other);
+    if (other === look || alike <= (found[count - 1]?.likeness ?? -Infinity)) return;
+    found[Math.min(found.length, count - 1)] = { index, likeness: alike };
+    found.sort((a, b) => b.likeness - a.likeness);
+  });
+  return found;
 }
 
+async function matchesOf(networks: Networks, facing: Pack, { references }: Catalogue) {
+  const shortlist = nearest(facing, references, REFERENCES_COMPARED).filter(
+    (one, rank, [first]) => rank < 3 || one.likeness > first.likeness - OUT_OF_THE_RUNNING,
+  );
+  const logOdds = await networks.compare(shortlist.map(({ index }) => [facing, references[index]]));
+  const matches = shortlist.map(({ index, likeness }, rank) => ({
+    skuId: references[index].skuId,
+    logOdds: logOdds[rank],
+    likeness,
+    stretch: Math.log(facing.aspect / references[index].aspect),
+  }));
+  return uniqBy(sortBy(matches, [(match) => -strength(match)]), (match) => match.skuId);
+}
+
+/** For each SKU that some facing takes for its own, the facing that matches it best. */
+export function champions(matches: Match[][]): Map<string, number> {
+  const claims = matches.flatMap(([first], index) => (first ? [{ first, index }] : []));
+  const weakestFirst = sortBy(claims, [({ first }) => strength(first)]);
+  return new Map(weakestFirst.map(({ first, index }) => [first.skuId, index]));
+}
+
+/** Compares each facing with its nearest references, and with the facings that can speak for it. */
 export async function gatherEvidence(
   networks: Networks,
-  facings: Pack[],
-  { references }: Catalogue,
+  facings: SeenFacing[],
+  catalogue: Catalogue,
 ): Promise<Evidence[]> {
+  const matches: Match[][] = [];
+  for (const facing of facings) matches.push(await matchesOf(networks, facing, catalogue));
+  const championOf = champions(matches);
+
   const evidence: Evidence[] = [];
-  for (const facing of facings) {
-    const candidates = shortlist(facing, references);
-    const logOdds = await networks.compare(candidates.map((reference) => [facing, reference]));
-    const matches = candidates.map((reference, index) => ({
-      skuId: reference.skuId,
-      logOdds: logOdds[index],
-      likeness: likeness(facing, reference),
-      stretch: Math.log(facing.aspect / reference.aspect),
-    }));
-    matches.sort((a, b) => b.logOdds - a.logOdds);
-    evidence.push({ matches: uniqBy(matches, (match) => match.skuId), peers: [] });
+  for (const [own, facing] of facings.entries()) {
+    const alike = nearest(facing, facings, PEERS_COMPARED)
+      .filter((other) => other.likeness > LEAST_PEER_LIKENESS)
+      .map((other) => other.index);
+    const leaders = matches[own].slice(0, 2).map(({ skuId }) => championOf.get(skuId) ?? own);
+    const others = uniq([...alike, ...leaders]).filter((index) => index !== own);
+    const logOdds = await networks.compare(others.map((index) => [facing, facings[index]]));
+    const peers = others.map((index, rank) => ({ index, logOdds: logOdds[rank] }));
+    evidence.push({ place: facing.place, matches: matches[own], peers });
   }
   return evidence;
 }

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { chunk } from 'es-toolkit';
-import { loadModel, modelPath, Tensor } from '../runtime';
+import type { Sharp } from 'sharp';
+import { loadModel, modelVersion, Tensor } from '../runtime';
 
 /** Every picture is squashed to a square of this many pixels. */
-export const PICTURE_SIDE = 160;
+const PICTURE_SIDE = 160;
 const GRID_SHAPE = [PICTURE_SIDE / 8, PICTURE_SIDE / 8, 51];
 export const GRID_BYTES = GRID_SHAPE.reduce((a, b) => a * b);
 export const EMBEDDING_LENGTH = 128;
@@ -21,11 +20,14 @@ export interface Look {
 export interface Networks {
   /** Changes whenever stored looks stop being comparable with new ones. */
   version: string;
-  /** Takes RGB squares of `PICTURE_SIDE`. */
+  /** Takes what `squash` makes of RGB pictures. */
   describe(pictures: Uint8Array[]): Promise<Look[]>;
   /** The log-odds that each facing is the product in its reference. */
   compare(pairs: [facing: Look, reference: Look][]): Promise<number[]>;
 }
+
+export const squash = (image: Sharp): Promise<Buffer> =>
+  image.resize(PICTURE_SIDE, PICTURE_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer();
 
 export function likeness({ embedding: a }: Look, { embedding: b }: Look): number {
   let sum = 0;
@@ -72,10 +74,7 @@ export async function loadNetworks(threads?: number): Promise<Networks> {
   }
 
   return {
-    version: createHash('sha256')
-      .update(await readFile(modelPath('naming-describe.onnx')))
-      .digest('hex')
-      .slice(0, 16),
+    version: await modelVersion(),
     describe: (pictures) => inBatches(pictures, describeBatch),
     compare: (pairs) => inBatches(pairs, compareBatch),
   };
