@@ -79,7 +79,9 @@ export function Viewfinder({ ref, mode, zoom, onReady, onError }: ViewfinderProp
 
   function describeCamera() {
     const { videoWidth, videoHeight, readyState, HAVE_CURRENT_DATA } = video.current!;
-    if (readyState >= HAVE_CURRENT_DATA)
+    // Chromium plays two black pixels for a camera that has failed.
+    if (videoWidth <= 2) onError();
+    else if (readyState >= HAVE_CURRENT_DATA)
       onReady({ aspect: videoWidth / videoHeight, ultraWide: false, torch: false });
   }
 
