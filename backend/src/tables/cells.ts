@@ -18,11 +18,17 @@ export const codeCell = cell((text, refuse) => {
     return refuse(
       'is a barcode that Excel shortened. Format the column as text and enter it again.',
     );
+  if (/^(grand |sub)?totals?:?$|^[^\p{L}\p{N}]+$/iu.test(text))
+    return refuse('is not a code. Remove totals and other rows that are not records.');
   // Spreadsheets and their exporters guard digits as ="012" or '012, and widen them to 12.0.
   return text.replace(/^="(.*)"$|^'(\d+)$|^(\d{6,})\.0+$/, '$1$2$3');
 });
 
-const plainDigits = (text: string) => text.replace(/^'|[\s%]/g, '').replace('−', '-');
+const plainDigits = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/^'|[\s%]|(?<=\d ?)m$/g, '')
+    .replace('−', '-');
 
 /** Takes a decimal point or comma. For quantities in which a thousands separator cannot occur. */
 export const decimalCell = cell((text, refuse) => {
@@ -36,9 +42,8 @@ export const wholeNumberCell = cell((text, refuse) => {
   const digits = plainDigits(text);
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits))
     return refuse('could have decimals or a thousands separator. Write the digits alone.');
-  return /^[+-]?\d+([.,]0*)?$/.test(digits)
-    ? parseInt(digits, 10)
-    : refuse('is not a whole number.');
+  const { data } = decimalCell.safeParse(text);
+  return Number.isInteger(data) ? data! : refuse('is not a whole number.');
 });
 
 /** "80" and "80%" are the same. A spreadsheet may have saved that as 0.8, so fractions are refused. */
@@ -67,6 +72,11 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 /** Every [year, month, day] that the text could mean. */
 function dateReadings(text: string, order?: DateOrder): number[][] {
+  if (/^[4-7]\d{4}([.,]\d+)?$/.test(text)) {
+    // A spreadsheet's count of days, which shows when a date loses its format.
+    const day = new Date(1899, 11, 30 + parseInt(text, 10));
+    return [[day.getFullYear(), day.getMonth() + 1, day.getDate()]];
+  }
   const parts = text
     .toLowerCase()
     .replace(/[t\s]\d\d?:\d\d.*$|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b/g, '')

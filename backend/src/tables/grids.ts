@@ -1,12 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import { attempt, maxBy } from 'es-toolkit';
 import type { Cell } from 'exceljs';
+import { unzipSync } from 'fflate';
 import { TableError } from './problems';
 
 /** Rows of cells as text, with blank rows kept so that row numbers stay true. */
 export type Grid = string[][];
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_UNPACKED_MB = 50;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LEGACY_EXCEL_SIGNATURE = '\xD0\xCF\x11\xE0';
 
@@ -23,12 +25,32 @@ function cellText(cell: Cell): string {
   return Math.abs(value) >= 1e15 ? value.toExponential() : String(Number(value.toPrecision(15)));
 }
 
+/** A small workbook can unpack to more than the memory holds. */
+function checkUnpackedSize(bytes: Buffer): void {
+  let unpacked = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      unpacked += originalSize;
+      return false;
+    },
+  });
+  if (unpacked > MAX_UNPACKED_MB * 2 ** 20)
+    throw new TableError(
+      `The workbook unpacks to over ${MAX_UNPACKED_MB} MB. Split it, or save its sheet as CSV.`,
+    );
+}
+
 async function sheetGrids(bytes: Buffer): Promise<Grid[]> {
   const { default: excel } = await import('exceljs');
   const workbook = new excel.Workbook();
-  await workbook.xlsx.load(new Uint8Array(bytes).buffer).catch(() => {
-    throw new TableError('The workbook is damaged. Save it again as XLSX or CSV.');
-  });
+  try {
+    checkUnpackedSize(bytes);
+    await workbook.xlsx.load(new Uint8Array(bytes).buffer);
+  } catch (error) {
+    throw error instanceof TableError
+      ? error
+      : new TableError('The workbook is damaged. Save it again as XLSX or CSV.');
+  }
   return workbook.worksheets
     .filter((sheet) => sheet.state === 'visible')
     .map((sheet) => {

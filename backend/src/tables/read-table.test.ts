@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import excel from 'exceljs';
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import {
   codeCell,
@@ -32,6 +33,7 @@ describe('a planogram as people save it', () => {
         'Crackers, spring\n\ncode,tier,facings\n,,\n0012345678905,1,4\n\nb,2,2\n',
       'synonyms in another order':
         'FACINGS, Note, Shelf, SKU Code\n4, "x, y", Shelf 1, 0012345678905\n2,,2,b',
+      'pasted spaces and marks': 'code,tier,facings\n\u00A00012345678905\0,１,4E+00\n"b\n",2,2',
       'a guarded barcode': 'code,tier,facings\n="0012345678905",1,4\nb,2,2',
     }),
   )('%s', async (_, file) => {
@@ -54,7 +56,7 @@ describe('a planogram as people save it', () => {
   });
 
   test('any names survive any delimiter and column order', async () => {
-    const name = fc.string({ minLength: 1 }).map((text) => `x${text}x`);
+    const name = fc.string({ minLength: 1 }).map((text) => `x${text.replace(/ +/g, ' ')}x`);
     await fc.assert(
       fc.asyncProperty(
         fc.array(name, { minLength: 1 }),
@@ -99,7 +101,17 @@ describe('a file that cannot be trusted', () => {
   });
 });
 
+test('a workbook that unpacks to too much is refused unread', async () => {
+  const workbook = zipSync(
+    { 'xl/worksheets/sheet1.xml': new Uint8Array(51 * 2 ** 20) },
+    { level: 1 },
+  );
+  await expect(readTable(Buffer.from(workbook), skuColumns)).rejects.toThrow('over 50 MB');
+});
+
 describe('cells', () => {
+  test('a total is not a code', () => expect(() => codeCell.parse('Total')).toThrow('not a code'));
+
   test.each([
     '2027-01-25',
     '25/01/2027',
@@ -108,6 +120,7 @@ describe('cells', () => {
     'Mon 25th Jan 2027',
     'January 25, 2027',
     '20270125',
+    '46412',
   ])('%s is a day', (text) => expect(dayCell().parse(text)).toBe('2027-01-25'));
 
   test('an ambiguous date is refused until its order is given', () => {

@@ -34,6 +34,13 @@ export interface Table<Of extends Columns> {
 
 const headerKey = (header: string) => header.toLowerCase().replace(/\(.*\)|[^\p{L}\p{N}]/gu, '');
 
+/** Line breaks, no-break spaces and invisible marks come along with pasted text. */
+const tidy = (text: string) =>
+  text
+    .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
+    .trim()
+    .normalize();
+
 /** Each column's position in the row, were that row the header. */
 function matchHeader(cells: string[], columns: Columns): Map<string, number> {
   const keys = cells.map(headerKey);
@@ -88,7 +95,7 @@ export async function readTable<const Of extends Columns>(
   const body = grid
     .map((cells, index) => ({
       row: index + 1,
-      cells: cells.map((text) => text.trim().normalize()),
+      cells: cells.map(tidy),
     }))
     .slice(header.index + 1)
     .filter(({ cells }) => cells.some(Boolean));
@@ -100,7 +107,7 @@ export async function readTable<const Of extends Columns>(
   const fields = [...header.positions].map(([name, position]) => ({
     name,
     position,
-    column: header.cells[position].trim(),
+    column: tidy(header.cells[position]),
   }));
   const headers = Object.fromEntries(fields.map(({ name, column }) => [name, column]));
   const ignored = header.cells.filter(

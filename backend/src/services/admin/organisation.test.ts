@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { organisations } from '../../db/schema';
+import { PASSWORD } from '../../testing';
+import { adminDesk } from '../../testing/admin';
+import { createOrganisation } from './organisation';
+
+const desk = adminDesk();
+
+test('a new organisation is empty but for its administrator, whose email has to be free', async () => {
+  const { db } = desk.server.ctx;
+  const admin = { name: 'Administrator', email: 'first@brand.example', password: PASSWORD };
+  await createOrganisation(db, 'Brand', admin);
+  const { user } = (await desk.server.call(null, 'POST /auth/login', admin)).json();
+  expect(user).toMatchObject({ role: 'admin', orgName: 'Brand', demo: false });
+  const { counts } = (await desk.server.call(user, 'GET /admin/overview')).json();
+  expect(Object.values(counts)).toEqual([0, 0, 0, 0, 0, 0]);
+
+  const before = await db.$count(organisations);
+  await expect(createOrganisation(db, 'Again', admin)).rejects.toThrow('already has an account');
+  expect(await db.$count(organisations)).toBe(before);
+});
