@@ -7,6 +7,7 @@ const thisFile = fileURLToPath(import.meta.url);
 const fromRoot = (relative: string) => path.resolve(thisFile, '../../..', relative);
 
 export const MIGRATIONS_DIR = fromRoot('backend/migrations');
+export const SENTENCE_MODEL_DIR = fromRoot('backend/models/all-MiniLM-L6-v2');
 export const APP_BUILD_DIR = fromRoot('frontend/dist');
 export const CONSOLE_BUILD_DIR = fromRoot('console/dist');
 export const PICTURE_PROCESS_FILE = path.resolve(

@@ -3,3 +3,4 @@ export { createEngine, type Engine, type EngineOptions, type Timings } from './e
 export type { Catalogue } from './naming';
 export { renderOverlay } from './overlay';
 export { PhotoError, type PhotoErrorCode } from './photo-error';
+export { loadModel, Tensor } from './runtime';

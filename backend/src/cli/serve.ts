@@ -44,7 +44,8 @@ export async function serve({ demo, role }: { demo?: boolean; role: ProcessRole 
   await tidyUp(ctx);
   repeat(ctx, 60 * MINUTE_MS, tidyUp);
 
-  if (role !== 'worker') languageModel();
+  if (role !== 'worker')
+    languageModel().catch((err) => ctx.log.error({ err }, 'The assistant did not start'));
   await app.listen({ port: config.port, host: config.host }).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(`Port ${config.port} is in use. Choose another with PORT.`);

@@ -90,7 +90,7 @@ export async function ask(
     findAliases(db, user, text),
     lastReading(db, user, context),
   ]);
-  const reading = readQuestion(text, { today, aliases, earlier });
+  const reading = await readQuestion(text, { today, aliases, earlier });
   const reply = await answer({ db, user, subject, reading, today });
 
   const shared = { ...context, orgId: user.orgId, userId: user.id };

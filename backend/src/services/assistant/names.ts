@@ -1,6 +1,6 @@
 import type { User } from '@shelf-audit/core';
-import { and, eq, exists, isNull, sql, type Column } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { and, eq, exists, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { range, uniq } from 'es-toolkit';
 import type { Db } from '../../db/connection';
 import { distributors, planograms, stores, territories, users, visits } from '../../db/schema';
 import { visibleStores, visibleVisits } from '../permissions';
@@ -12,82 +12,79 @@ export interface Alias {
   focus: Focus;
 }
 
-const named = (
-  kind: Focus['kind'],
-  { id, name }: { id: string; name: string },
-  alias = name,
-): Alias => ({
-  alias,
-  focus: { kind, id, name },
-});
+const MAX_NAME_WORDS = 8;
 
-/** The user's stores, chains, territories, distributors, programs and reps that `text` may name. */
+/** Every run of words, as typed and without the punctuation or possessive around it. */
+function phrasesOf(text: string): string[] {
+  const words = text.replaceAll('’', "'").split(/\s+/);
+  const runs = words.flatMap((_, start) =>
+    range(1, MAX_NAME_WORDS + 1).map((size) => words.slice(start, start + size).join(' ')),
+  );
+  const bare = runs.map((run) => run.replace(/^\p{P}+|\p{P}+$/gu, ''));
+  return uniq([...runs, ...bare, ...bare.map((run) => run.replace(/'s$/, ''))]).filter(Boolean);
+}
+
+/** The user's stores, chains, territories, distributors, programs and reps that `text` names. */
 export async function findAliases(db: Db, user: User, text: string): Promise<Alias[]> {
-  const pieces = text.toLowerCase().match(/[\p{L}\d]{3,}/gu) ?? [];
-  // A rough sieve, so that thousands of stores need not be fetched. The caller matches exactly.
-  const sharesWord = (...columns: Column[]) =>
-    sql`regexp_split_to_array(lower(concat_ws(' ', ${sql.join(columns, sql`, `)})), '[[:space:][:punct:]]+') && ${sql.param(pieces)}::text[]`;
+  const phrases = sql.param(phrasesOf(text));
+  const isTyped = (name: SQLWrapper) =>
+    sql`lower(${name}) in (select lower(unnest(${phrases}::text[])))`;
+  const hasStore = (link: SQL) =>
+    exists(
+      db
+        .select({ id: stores.id })
+        .from(stores)
+        .where(and(link, visibleStores(user))),
+    );
 
-  const [places, programs, people] = await Promise.all([
+  /** By its name, or by `short`, which is the name's first word unless given. */
+  async function lookUp(
+    kind: Focus['kind'],
+    table:
+      typeof stores | typeof territories | typeof distributors | typeof planograms | typeof users,
+    permitted: SQL,
+    short = sql<string>`split_part(${table.name}, ' ', 1)`,
+  ): Promise<Alias[]> {
+    const rows = await db
+      .select({ id: table.id, name: table.name, short })
+      .from(table)
+      .where(and(eq(table.orgId, user.orgId), or(isTyped(table.name), isTyped(short)), permitted));
+    // A short name that several records share stands for none of them.
+    const isOwnShort = (row: (typeof rows)[number]) =>
+      rows.every((other) => other === row || other.short !== row.short);
+    return rows.flatMap((row) =>
+      [row.name, ...(isOwnShort(row) ? [row.short] : [])].map((alias) => ({
+        alias,
+        focus: { kind, id: row.id, name: row.name },
+      })),
+    );
+  }
+
+  const worksInReach = exists(
     db
-      .select({
-        store: { id: stores.id, name: stores.name },
-        chain: stores.chain,
-        territory: { id: territories.id, name: territories.name },
-        distributor: { id: distributors.id, name: distributors.name },
-      })
+      .select({ id: visits.id })
+      .from(visits)
+      .innerJoin(stores, eq(stores.id, visits.storeId))
+      .where(and(eq(visits.userId, users.id), visibleVisits(user))),
+  );
+  const [chains, ...records] = await Promise.all([
+    db
+      .selectDistinct({ name: stores.chain })
       .from(stores)
-      .innerJoin(territories, eq(territories.id, stores.territoryId))
-      .innerJoin(distributors, eq(distributors.id, stores.distributorId))
-      .where(
-        and(
-          visibleStores(user),
-          sharesWord(stores.name, stores.chain, territories.name, distributors.name),
-        ),
-      ),
-    db
-      .select({ id: planograms.id, name: planograms.name })
-      .from(planograms)
-      .where(
-        and(
-          eq(planograms.orgId, user.orgId),
-          isNull(planograms.archivedAt),
-          sharesWord(planograms.name),
-        ),
-      ),
-    db
-      .select({ id: users.id, name: users.name })
-      .from(users)
-      .where(
-        and(
-          eq(users.orgId, user.orgId),
-          sharesWord(users.name),
-          exists(
-            db
-              .select({ id: visits.id })
-              .from(visits)
-              .innerJoin(stores, eq(stores.id, visits.storeId))
-              .where(and(eq(visits.userId, users.id), visibleVisits(user))),
-          ),
-        ),
-      ),
+      .where(and(isTyped(stores.chain), visibleStores(user))),
+    lookUp(
+      'store',
+      stores,
+      visibleStores(user),
+      sql`trim(replace(${stores.name}, ${stores.chain}, ''))`,
+    ),
+    lookUp('territory', territories, hasStore(eq(stores.territoryId, territories.id))),
+    lookUp('distributor', distributors, hasStore(eq(stores.distributorId, distributors.id))),
+    lookUp('program', planograms, isNull(planograms.archivedAt)),
+    lookUp('rep', users, user.role === 'supervisor' ? worksInReach : eq(users.id, user.id)),
   ]);
-
-  const firstWord = ({ name }: { name: string }) => name.split(' ')[0];
-  const aliases = [
-    ...places.flatMap(({ store, chain, territory, distributor }) => [
-      named('store', store),
-      named('store', store, store.name.replace(chain, '')),
-      named('chain', { id: chain, name: chain }),
-      named('territory', territory),
-      named('distributor', distributor),
-      named('distributor', distributor, firstWord(distributor)),
-    ]),
-    ...programs.flatMap((program) => [
-      named('program', program),
-      named('program', program, firstWord(program)),
-    ]),
-    ...people.flatMap((person) => [named('rep', person), named('rep', person, firstWord(person))]),
+  return [
+    ...chains.map(({ name }): Alias => ({ alias: name, focus: { kind: 'chain', id: name, name } })),
+    ...records.flat(),
   ];
-  return uniqBy(aliases, ({ alias, focus }) => `${alias}/${focus.id}`);
 }

@@ -1,13 +1,23 @@
 import { range, sum, sumBy, uniq } from 'es-toolkit';
 
-const EPOCHS = 20;
-const LEARNING_RATE = 1.2;
-const WEIGHT_DECAY = 0.002;
+const EPOCHS = 12;
+const LEARNING_RATE = 0.6;
+const WEIGHT_DECAY = 0.0001;
+/** How much the meaning counts beside each of the three groups of word features. */
+const MEANING_WEIGHT = 2.5;
 /** A prime, so that stepping by it visits every example once in a mixed order. */
 const STRIDE = 7919;
 
-/** Feature numbers and their values. */
-type Vector = [index: number, value: number][];
+export interface Sentence {
+  words: string[];
+  /** From the sentence encoder. */
+  meaning: Float32Array;
+}
+
+interface SparseVector {
+  indexes: Int32Array;
+  values: Float32Array;
+}
 
 /** Letter runs let "failing" and "failur" count like "fail". */
 function letterRuns(word: string): string[] {
@@ -32,49 +42,75 @@ function softmax(scores: number[]): number[] {
   return weights.map((weight) => weight / total);
 }
 
-export type Classifier<Label> = (words: string[]) => { label: Label; probability: number };
+function dot(row: Float32Array, { indexes, values }: SparseVector): number {
+  let total = 0;
+  for (let at = 0; at < indexes.length; at++) total += row[indexes[at]] * values[at];
+  return total;
+}
 
-/** Logistic regression on TF-IDF of words, word pairs and letter runs. Training is repeatable. */
+function descend(
+  row: Float32Array,
+  { indexes, values }: SparseVector,
+  error: number,
+  rate: number,
+) {
+  for (let at = 0; at < indexes.length; at++)
+    row[indexes[at]] -= rate * (error * values[at] + WEIGHT_DECAY * row[indexes[at]]);
+}
+
+export type Classifier<Label> = (sentence: Sentence) => { label: Label; probability: number };
+
+/**
+ * Logistic regression on a sentence's meaning, which copes with new wordings, and on TF-IDF of its
+ * words, word pairs and letter runs, which copes with typos and the trade's own terms.
+ */
 export function trainClassifier<Label extends string>(
-  examples: { label: Label; words: string[] }[],
+  examples: (Sentence & { label: Label })[],
 ): Classifier<Label> {
   const labels = uniq(examples.map(({ label }) => label));
-  const groups = examples.map(({ words }) => featureGroups(words));
+  const meaningIndexes = range(examples[0].meaning.length);
   const known = new Map<string, { index: number; uses: number }>();
-  for (const feature of groups.flat(2)) {
-    if (!known.has(feature)) known.set(feature, { index: known.size, uses: 0 });
+  for (const feature of examples.flatMap(({ words }) => featureGroups(words).flat())) {
+    if (!known.has(feature))
+      known.set(feature, { index: meaningIndexes.length + known.size, uses: 0 });
     known.get(feature)!.uses += 1;
   }
   const rarity = (feature: string) =>
     1 + Math.log(examples.length / (1 + (known.get(feature)?.uses ?? 0)));
 
-  // Unknown features count toward the length, so that a strange question gives weak evidence.
-  const vectorise = (features: string[][]): Vector =>
-    features.flatMap((group) => {
+  function vectorise({ words, meaning }: Sentence): SparseVector {
+    const indexes = [...meaningIndexes];
+    const values = meaningIndexes.map((index) => meaning[index] * MEANING_WEIGHT);
+    for (const group of featureGroups(words)) {
+      // Unknown features count toward the length, so that strange words give weak evidence.
       const length = Math.sqrt(sumBy(group, (feature) => rarity(feature) ** 2));
-      return group
-        .filter((feature) => known.has(feature))
-        .map((feature): Vector[number] => [known.get(feature)!.index, rarity(feature) / length]);
-    });
-
-  const weights = labels.map(() => new Float32Array(known.size));
-  const predict = (vector: Vector) =>
-    softmax(weights.map((row) => sumBy(vector, ([index, value]) => row[index] * value)));
-
-  const vectors = groups.map(vectorise);
-  for (const step of range(EPOCHS * examples.length)) {
-    const at = (step * STRIDE) % examples.length;
-    const rate = LEARNING_RATE / (1 + step / examples.length / 4);
-    predict(vectors[at]).forEach((probability, label) => {
-      const error = probability - Number(labels[label] === examples[at].label);
-      const row = weights[label];
-      for (const [index, value] of vectors[at])
-        row[index] -= rate * (error * value + WEIGHT_DECAY * row[index]);
-    });
+      for (const feature of group.filter((each) => known.has(each))) {
+        indexes.push(known.get(feature)!.index);
+        values.push(rarity(feature) / length);
+      }
+    }
+    return { indexes: new Int32Array(indexes), values: new Float32Array(values) };
   }
 
-  return (words) => {
-    const probabilities = predict(vectorise(featureGroups(words)));
+  const weights = labels.map(() => new Float32Array(meaningIndexes.length + known.size));
+  const predict = (vector: SparseVector) => softmax(weights.map((row) => dot(row, vector)));
+
+  const vectors = examples.map(vectorise);
+  for (const step of range(EPOCHS * examples.length)) {
+    const at = (step * STRIDE) % examples.length;
+    const rate = LEARNING_RATE / (1 + step / examples.length / 2);
+    predict(vectors[at]).forEach((probability, label) =>
+      descend(
+        weights[label],
+        vectors[at],
+        probability - Number(labels[label] === examples[at].label),
+        rate,
+      ),
+    );
+  }
+
+  return (sentence) => {
+    const probabilities = predict(vectorise(sentence));
     const probability = Math.max(...probabilities);
     return { label: labels[probabilities.indexOf(probability)], probability };
   };

@@ -246,13 +246,11 @@ export function readPeriods(text: string, view: Viewpoint): { periods: Period[];
 
 /** "today", "on Fri 8 Jan", "last week (28 Dec to 3 Jan)". */
 export function describePeriod({ from, to, unit }: Period, today: string): string {
+  const needsYear = [from, to].some(
+    (day) => Math.abs(differenceInCalendarDays(parseISO(day), parseISO(today))) > 180,
+  );
   const show = (day: string, pattern: string) =>
-    format(
-      parseISO(day),
-      Math.abs(differenceInCalendarDays(parseISO(day), parseISO(today))) > 180
-        ? `${pattern} yyyy`
-        : pattern,
-    );
+    format(parseISO(day), needsYear ? `${pattern} yyyy` : pattern);
   const offset = [-1, 0, 1].findIndex((each) => unit && whole(unit, today, each).from === from);
   if (from === to)
     return ['yesterday', 'today', 'tomorrow'][offset] ?? `on ${show(from, 'EEE d MMM')}`;

@@ -9,16 +9,17 @@ const cases = Object.entries(heldOut).flatMap(([topic, wordings]) =>
   wordings.map((text) => ({ topic, text })),
 );
 
-function topicOf(text: string) {
-  const { intent } = readQuestion(text, { today: '2027-01-06', aliases: [] });
+async function topicOf(text: string) {
+  const { intent } = await readQuestion(text, { today: '2027-01-06', aliases: [] });
   return intent === 'courtesy' ? 'unsupported' : intent;
 }
 
-it('finds the topic of at least 90% of the held-out wordings', () => {
+it('finds the topic of at least 90% of the held-out wordings', async () => {
   const plain = (text: string) => toWords(text).join(' ');
   const learned = new Set(Object.values(EXAMPLES).flat().map(plain));
   const unseen = cases.filter(({ text }) => !learned.has(plain(text)));
-  const right = unseen.filter(({ topic, text }) => topicOf(text) === topic).length;
+  const heard = await Promise.all(unseen.map(({ text }) => topicOf(text)));
+  const right = unseen.filter(({ topic }, at) => heard[at] === topic).length;
   console.info(`Right topic: ${right} of ${unseen.length} held-out wordings`);
 
   expect(unseen.length).toBeGreaterThanOrEqual(100);

@@ -2,7 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Focus } from '../focus';
 import type { Alias } from '../names';
 import type { Intent } from './examples';
-import { languageModel } from './intent';
+import { languageModel, type LanguageModel } from './intent';
 import { readPeriods, whole, type Period } from './periods';
 import { NAME, toWords } from './words';
 
@@ -31,8 +31,11 @@ const COMPARISON =
   /\b(than|versus|compared?|comparison|against|up or down|improv\w+|better|worse|dropped|(gone|going) (up|down)|trend\w*)\b/;
 
 /** Takes the longest names first, so that a store wins over its chain. */
-function readNames(words: string[], aliases: Alias[]): { focuses: Focus[]; rest: string[] } {
-  const { knows } = languageModel();
+function readNames(
+  { knows }: LanguageModel,
+  words: string[],
+  aliases: Alias[],
+): { focuses: Focus[]; rest: string[] } {
   let rest = ` ${words.join(' ')} `;
   const focuses: Focus[] = [];
   const spelled = aliases.map(({ alias, focus }) => ({
@@ -56,8 +59,11 @@ function readNames(words: string[], aliases: Alias[]): { focuses: Focus[]; rest:
 }
 
 /** A capitalised word that is used like a name, but is neither a known word nor a known record. */
-function findStrangeName(text: string, unmatched: string[]): string | undefined {
-  const { knows, respell } = languageModel();
+function findStrangeName(
+  { knows, respell }: LanguageModel,
+  text: string,
+  unmatched: string[],
+): string | undefined {
   const uses =
     /\b(?:at|for|in|of|about|[Aa]nd|did|is|does|has|was) (?:the )?(\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*)|(\p{Lu}\p{Ll}+)['’]s\b/gu;
   return [...text.matchAll(uses)]
@@ -67,20 +73,20 @@ function findStrangeName(text: string, unmatched: string[]): string | undefined 
     );
 }
 
-export function readQuestion(
+export async function readQuestion(
   text: string,
   { today, aliases, earlier }: { today: string; aliases: Alias[]; earlier?: Reading },
-): Reading {
-  const model = languageModel();
-  const names = readNames(toWords(text), aliases);
-  const strangeName = findStrangeName(text, names.rest);
+): Promise<Reading> {
+  const model = await languageModel();
+  const names = readNames(model, toWords(text), aliases);
+  const strangeName = findStrangeName(model, text, names.rest);
   const stranger = strangeName
     ? [{ alias: strangeName, focus: { kind: 'store', id: '', name: strangeName } as const }]
     : [];
-  const words = readNames(names.rest, stranger).rest.map(model.respell);
+  const words = readNames(model, names.rest, stranger).rest.map(model.respell);
   const plain = words.join(' ');
 
-  const heard = model.intentOf(words);
+  const heard = await model.intentOf(words);
   const base = heard === 'follow_up' ? earlier : undefined;
   const intent = heard === 'follow_up' ? (earlier?.intent ?? 'unsupported') : heard;
   const view = {

@@ -47,6 +47,7 @@ export function toWords(text: string): string[] {
     .replace(/[’‘`]/g, "'")
     .replace(/\b(what|how|where|who|that|there|why)'?s\b/g, '$1 is')
     .replace(/\b(did|do|does|is|was|were|are|has|have|could|would|should)n'?t\b/g, '$1 not')
+    .replace(/\b(what|how|where|why)'?d\b/g, '$1 did')
     .replace(/'s\b|'/g, '')
     .replace(/%/g, ' percent ');
   const words = plain.match(/\d+(?:[-/.]\d+)+|[\p{L}\d_]+/gu) ?? [];

@@ -43,4 +43,7 @@ how well have i done so far this week | how well is the team executing | how hea
 what is the average score of the stores i visited this week | how did the stores i audited score overall
 compliance | average | my score | compliance score | scores | compliance status | conformity rate | compliance ratio
 what is my score this week | what was my score last week | what percentage did i get this week | what did my audits come to on average
+how did the area do last week | how is the district performing | what are my kpis like | how has the trend been here
+give me my figure for last week | what is my number this month | where has my average ended up | how did this week measure up to the last
+give me my kpi for the week | where is my weekly score sitting | before my review meeting what is my average compliance
 `;

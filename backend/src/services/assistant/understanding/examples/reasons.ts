@@ -43,4 +43,7 @@ is this shelf ok | how did this audit go | what is the compliance on this photo 
 hi can you tell me why this failed | please explain what is missing | i would like to know the reason it did not pass
 could you list the missing and short products | my boss asks why this one failed | give me the reasons for the verdict
 why did it bomb | why did this tank | why did i get dinged | why was this flagged as failing | why the negative result | why the fail
+i need an explanation of this result | what is the explanation for the fail | what did the analysis object to | what needs refilling
+what should be restocked here | which products have to be replenished | what was the shelf marked down for
+what needs restocking | why 72 percent | what should i ask the store staff to refill | the store manager wants to know why it failed
 `;

@@ -53,4 +53,8 @@ what is my first stop tomorrow | which is my last store today | what order are m
 do i need to visit anywhere else | anywhere else to go | more stores today | stops to go | calls to make
 left to visit | yet to visit | still to visit | shops remaining | stores pending | route status
 how many supermarket trips are left | what is left in my territory today | how many of my planned visits are undone
+how much more is there to do | how much work is left today | how long is my route | how many stores are on the list for friday
+what is next | what now | what else is there | what is still to come | what is planned | anything scheduled for later
+am i free to go home | how many stores did i not get to | i am in the van what is left for the rest of today | on my way to lunch how many visits remain
+the manager here is busy so which stores are left | traffic is bad how many stops do i still have
 `;
