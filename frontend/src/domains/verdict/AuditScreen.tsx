@@ -92,7 +92,7 @@ function AuditPage({ id, readOnly }: { id: string; readOnly: boolean }) {
       footer={heading && offer && <ActionBar {...{ heading, audit, offer, inVisit }} />}
     >
       {scored && offer ? (
-        <Result audit={scored} offer={offer} onRefresh={query.refetch} />
+        <Result audit={scored} offer={offer} signed={!inVisit} onRefresh={query.refetch} />
       ) : wait ? (
         <Waiting wait={wait} photoUri={localUri ?? serverUri}>
           {marked && <MarkRow audit={marked} />}

@@ -10,9 +10,7 @@ const STATES = {
   failed: { label: 'Failed', tone: 'bad' },
 } satisfies Record<string, ComponentProps<typeof Pill>>;
 
-export type StateName = keyof typeof STATES;
-
-export function StatePill({ state }: { state: StateName }) {
+export function StatePill({ state }: { state: keyof typeof STATES }) {
   const { label, tone } = STATES[state];
   return (
     <View testID="audit-state" role="status" aria-live="polite">

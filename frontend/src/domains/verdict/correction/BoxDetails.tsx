@@ -9,7 +9,7 @@ import type { ScoredAudit } from '../spotlight';
 function standing(box: Box): string {
   if (box.corrected) return 'Set by hand';
   if (!isCounted(box)) return 'Too unsure to count';
-  return box.doubtful ? 'Name in doubt' : `${Math.round(box.confidence * 100)}% sure it's a facing`;
+  return box.doubtful ? 'Name in doubt' : `${Math.round(box.confidence * 100)}% confidence`;
 }
 
 export const inReadingOrder = (boxes: Box[]): Box[] => sortBy(boxes, ['tier', 'x']);

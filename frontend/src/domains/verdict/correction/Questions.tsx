@@ -1,8 +1,9 @@
 import { indexSkus, skuName, type Box, type Question } from '@shelf-audit/core';
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton, AppText, Panel, Tappable } from '@/components/ui';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, size, space } from '@/theme';
 import { PackShot } from '../PackShot';
 import { Section } from '../result/Section';
 import type { ScoredAudit, Subject } from '../spotlight';
@@ -32,11 +33,19 @@ function QuestionCard({
   const [skuId, setSkuId] = useState(box.skuId ?? guesses[0].skuId);
   const [picking, setPicking] = useState(false);
   const [rowWidth, setRowWidth] = useState(0);
-  const width = Math.min(PICTURE_HEIGHT, rowWidth / (guesses.length + 1) - space.ms);
+  const width = clamp(rowWidth / (guesses.length + 1) - space.ms, size.touch, PICTURE_HEIGHT);
 
   return (
     <Panel>
       <AppText variant="strong">Is this {skuName(skus, skuId)}?</AppText>
+      <View aria-hidden style={styles.captions}>
+        <AppText variant="caption" ink="secondary" style={{ width: width + space.md + 2 }}>
+          Photo
+        </AppText>
+        <AppText variant="caption" ink="secondary">
+          {guesses.length > 1 ? 'Best guesses' : 'Best guess'}
+        </AppText>
+      </View>
       <View
         style={styles.pictures}
         onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
@@ -46,9 +55,7 @@ function QuestionCard({
           onPress={() => onShow({ of: 'box', boxId: box.id })}
           style={styles.picture}
         >
-          {width > 0 && (
-            <Crop photo={audit.photo} rect={box} width={width} height={PICTURE_HEIGHT} />
-          )}
+          <Crop photo={audit.photo} rect={box} width={width} height={PICTURE_HEIGHT} />
         </Tappable>
         <View style={styles.divider} />
         {guesses.map((guess) => (
@@ -60,11 +67,7 @@ function QuestionCard({
             onPress={() => setSkuId(guess.skuId)}
             style={[styles.picture, guess.skuId === skuId && styles.chosen]}
           >
-            <PackShot
-              sku={skus.get(guess.skuId)}
-              width={Math.max(0, width)}
-              height={PICTURE_HEIGHT}
-            />
+            <PackShot sku={skus.get(guess.skuId)} width={width} height={PICTURE_HEIGHT} />
           </Tappable>
         ))}
       </View>
@@ -118,6 +121,7 @@ export function Questions({
 }
 
 const useStyles = makeStyles((colors) => ({
+  captions: { flexDirection: 'row', marginBottom: -space.sm, paddingLeft: 3 },
   pictures: { flexDirection: 'row', gap: space.xs },
   picture: {
     minHeight: PICTURE_HEIGHT,

@@ -19,8 +19,8 @@ export function FixList({ audit, evidence }: Traceable) {
     >
       <Rows>
         <Some of={fixes} first={4}>
-          {(fix) => (
-            <TraceRow key={fix.text} evidence={evidence} subject={fixSubject(fix)} testID="fix">
+          {(fix, index) => (
+            <TraceRow key={index} evidence={evidence} subject={fixSubject(fix)} testID="fix">
               <PackShot sku={skus.get(fix.skuId)} width={48} />
               <View style={styles.words}>
                 <AppText variant="label">{fix.text}</AppText>

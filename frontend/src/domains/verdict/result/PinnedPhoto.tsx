@@ -12,7 +12,7 @@ import { useGaze } from '../viewer/useGaze';
 import { boxAt, shownSize, toPhoto } from '../viewer/viewport';
 
 /** Of the window's height. The lists that point at the photo need the rest. */
-const TALLEST = 0.3;
+export const TALLEST_PHOTO = 0.3;
 
 type Open = (box?: Box) => void;
 
@@ -43,7 +43,7 @@ export function PinnedPhoto({ audit, evidence, onOpen }: Traceable & { onOpen: O
   const { photo, gaps } = audit;
   const { boxes, marks, spotlight } = evidence;
   const uncropped = (Math.min(screen.width, size.column) * photo.height) / photo.width;
-  const height = Math.min(Math.max(uncropped, 120), TALLEST * screen.height);
+  const height = Math.min(Math.max(uncropped, 120), TALLEST_PHOTO * screen.height);
 
   return (
     <View style={styles.ground}>

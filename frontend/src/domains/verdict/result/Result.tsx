@@ -1,7 +1,7 @@
 import type { Box } from '@shelf-audit/core';
 import { partition } from 'es-toolkit';
-import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   ActionButton,
   AppText,
@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useOnline } from '@/services/connectivity';
 import { formatMoment } from '@/services/dates';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { Inspector } from '../correction/Inspector';
 import { Questions } from '../correction/Questions';
 import { useCorrection } from '../correction/useCorrection';
@@ -21,12 +21,12 @@ import { MarkRow } from '../MarkRow';
 import { lookAt } from '../navigation';
 import type { Offer } from '../offer';
 import type { ScoredAudit } from '../spotlight';
-import { useEvidence } from '../useEvidence';
+import { useEvidence, type Evidence } from '../useEvidence';
 import { CaptureFacts } from './CaptureFacts';
 import { Comparison } from './Comparison';
 import { Corrections, LearnedPictures } from './Corrections';
 import { FixList } from './FixList';
-import { PinnedPhoto } from './PinnedPhoto';
+import { PinnedPhoto, TALLEST_PHOTO } from './PinnedPhoto';
 import { Rows, Section, Some } from './Section';
 import { ShareBars } from './ShareBars';
 import { SkuTable } from './SkuTable';
@@ -68,20 +68,39 @@ function FailReasons({ reasons }: { reasons: string[] }) {
   );
 }
 
+/** In a shorter window the photo stays pinned only while something is spotlit on it. */
+const ROOM_TO_PIN = 700;
+
 interface Props {
   audit: ScoredAudit;
   offer: Offer;
+  /** Says who took it and when, for anyone who did not just take it. */
+  signed: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
 /** The verdict first, then the photo, then what to do, then all that lies behind the figures. */
-export function Result({ audit, offer, onRefresh }: Props) {
+export function Result({ audit, offer, signed, onRefresh }: Props) {
   const padding = usePagePadding();
   const pull = usePullToRefresh(onRefresh);
   const online = useOnline();
   const evidence = useEvidence(audit);
   const corrector = useCorrection(audit);
   const [inspected, setInspected] = useState<{ box?: Box }>();
+
+  const { height } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const heights = useRef({ page: 0, summary: 0 });
+  // Notices can push the photo off a small screen, where a tap on a figure would seem to do nothing.
+  const revealing: Evidence = {
+    ...evidence,
+    toggle(subject) {
+      evidence.toggle(subject);
+      const { page, summary } = heights.current;
+      const y = summary + TALLEST_PHOTO * height + size.bar + space.md - page;
+      if (y > 0) scroller.current?.scrollTo({ y });
+    },
+  };
 
   const traceable = { audit, evidence };
   const correctable = offer.correct && online;
@@ -94,15 +113,25 @@ export function Result({ audit, offer, onRefresh }: Props) {
   return (
     <>
       <ScrollView
-        stickyHeaderIndices={[1]}
+        ref={scroller}
+        onLayout={({ nativeEvent }) => (heights.current.page = nativeEvent.layout.height)}
+        stickyHeaderIndices={height >= ROOM_TO_PIN || evidence.spotlight ? [1] : []}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
         refreshControl={<RefreshControl {...pull} />}
       >
-        <View style={styles.summary}>
+        <View
+          onLayout={({ nativeEvent }) => (heights.current.summary = nativeEvent.layout.height)}
+          style={styles.summary}
+        >
+          {signed && (
+            <AppText variant="small" ink="secondary">
+              {audit.rep.name} · {formatMoment(audit.capturedAt)}
+            </AppText>
+          )}
           <Standing audit={audit} />
           <WaitingSubmission auditId={audit.id} />
-          <VerdictCard {...traceable} state={audit.status} />
+          <VerdictCard audit={audit} evidence={revealing} doubts={decisive.length} />
           <MarkRow audit={audit} />
           <LocationDoubts audit={audit} />
           {audit.insights.notices.map(({ kind, text }) => (

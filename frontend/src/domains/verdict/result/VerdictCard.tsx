@@ -1,13 +1,18 @@
-import { formatPct } from '@shelf-audit/core';
+import { countOf, formatPct } from '@shelf-audit/core';
 import { View } from 'react-native';
 import { AppText, Glyph, Panel, Tappable, VERDICT_PILLS } from '@/components/ui';
 import { inkOf, makeStyles, size, space, tintOf, useLook } from '@/theme';
-import { StatePill, type StateName } from '../StatePill';
+import { StatePill } from '../StatePill';
 import type { Traceable } from '../useEvidence';
 import { headline } from '../wording';
 import { fixSubject } from './FixList';
 
-export function VerdictCard({ audit, evidence, state }: Traceable & { state: StateName }) {
+interface Props extends Traceable {
+  /** How many open questions could change the verdict. */
+  doubts: number;
+}
+
+export function VerdictCard({ audit, evidence, doubts }: Props) {
   const styles = useStyles();
   const { colors } = useLook();
   const { label, tone } = VERDICT_PILLS[audit.verdict];
@@ -43,9 +48,14 @@ export function VerdictCard({ audit, evidence, state }: Traceable & { state: Sta
               {label}
             </AppText>
           </View>
-          <StatePill state={state} />
+          <StatePill state={audit.status} />
         </View>
         <AppText variant="strong">{headline(audit)}</AppText>
+        {doubts > 0 && (
+          <AppText variant="small">
+            Answer {countOf(doubts, 'question')} under the photo: this could change.
+          </AppText>
+        )}
         {firstFix && (
           <Tappable
             accessibilityHint="Shows it on the photo"

@@ -24,7 +24,13 @@ export function BoxesSwitch({ on, onChange }: { on: boolean; onChange: (on: bool
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  target: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.xs,
+  },
   track: { width: 38, padding: 2, borderRadius: radius.round, backgroundColor: colors.outline },
   on: { alignItems: 'flex-end', backgroundColor: colors.accentFill },
   thumb: { width: 18, height: 18, borderRadius: radius.round, backgroundColor: colors.onFill },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText } from '@/components/ui';
 import { space } from '@/theme';
-import { MARK_KINDS, MARK_LABELS, type Mark } from './marks';
+import { DOUBT_SIGN, MARK_KINDS, MARK_LABELS, type Mark } from './marks';
 import { MarkShapes, ON_PHOTO } from './MarkShapes';
 
 const SWATCH = 22;
@@ -25,6 +25,14 @@ export function Legend({ marks }: { marks: Mark[] }) {
           </AppText>
         </View>
       ))}
+      {marks.some((mark) => mark.sign) && (
+        <View style={styles.entry}>
+          <AppText variant="label">{DOUBT_SIGN}</AppText>
+          <AppText variant="caption" ink="secondary">
+            Name in doubt
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Glyph, Tappable, type GlyphName } from '@/components/ui';
-import { radius, size, space } from '@/theme';
+import { size, space } from '@/theme';
 import { MarkedPhoto, type Scene } from './MarkedPhoto';
 import { ON_PHOTO } from './MarkShapes';
+import { PhotoButton } from './PhotoButton';
 import { useGaze } from './useGaze';
 import { useWheel } from './useWheel';
 import {
@@ -32,14 +32,6 @@ interface Props extends Scene {
   onTap?: (point: Point, shown: Size) => void;
   /** While this is given, one finger draws a box and two move the photo. */
   onDraw?: (rect: Rect) => void;
-}
-
-function ZoomButton(props: { icon: GlyphName; label: string; onPress: () => void }) {
-  return (
-    <Tappable aria-label={props.label} onPress={props.onPress} style={styles.button}>
-      <Glyph name={props.icon} size={22} color={ON_PHOTO.text} />
-    </Tappable>
-  );
 }
 
 export function ZoomablePhoto({ target, onTap, onDraw, ...scene }: Props) {
@@ -125,8 +117,8 @@ export function ZoomablePhoto({ target, onTap, onDraw, ...scene }: Props) {
         </GestureDetector>
       </View>
       <View style={styles.buttons}>
-        <ZoomButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / BUTTON_ZOOM)} />
-        <ZoomButton icon="add" label="Zoom in" onPress={() => zoomBy(BUTTON_ZOOM)} />
+        <PhotoButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / BUTTON_ZOOM)} />
+        <PhotoButton icon="add" label="Zoom in" onPress={() => zoomBy(BUTTON_ZOOM)} />
       </View>
     </GestureHandlerRootView>
   );
@@ -139,8 +131,6 @@ const styles = StyleSheet.create({
     right: space.sm,
     bottom: space.sm,
     flexDirection: 'row',
-    borderRadius: radius.round,
-    backgroundColor: ON_PHOTO.scrim,
+    gap: space.sm,
   },
-  button: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
 });

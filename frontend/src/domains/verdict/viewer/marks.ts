@@ -22,6 +22,8 @@ export const MARK_LABELS = {
 export type MarkKind = keyof typeof MARK_LABELS;
 export const MARK_KINDS = Object.keys(MARK_LABELS) as MarkKind[];
 
+export const DOUBT_SIGN = '?';
+
 /** Something drawn on the photo. */
 export interface Mark extends Rect {
   kind: MarkKind;
@@ -56,7 +58,7 @@ export function listMarks({ boxes, gaps, unreadable }: Findings, skus: SkuIndex)
       ...box,
       kind: kindOf(box),
       label: shortName(skus.get(box.skuId ?? '')),
-      sign: box.doubtful ? '?' : undefined,
+      sign: box.doubtful ? DOUBT_SIGN : undefined,
     })),
   ];
 }
@@ -117,10 +119,11 @@ export const hatchPath = (rects: Rect[], slope: 'rising' | 'falling'): string =>
     .join('');
 
 export const TAG = { height: 16, fontSize: 11, letterWidth: 6.6, padding: 3 };
-const FEWEST_LETTERS = 9;
+const FEWEST_LETTERS = 11;
 
 /** As much of the mark's name as fits its width in points, or only its sign, or nothing. */
 export function tagText({ w, h, label, sign }: Mark): string {
+  if (w < TAG.height || h < 1.5 * TAG.height) return '';
   const letters = Math.floor((w - 2 * TAG.padding) / TAG.letterWidth);
   const text = Array.from(sign ? `${sign} ${label}` : label);
   if (letters < Math.min(text.length, FEWEST_LETTERS) || h < 2 * TAG.height) return sign ?? '';

@@ -99,9 +99,8 @@ export function spanBetween(from: Point, to: Point): Rect {
   };
 }
 
-const TARGET_FILL = 0.6;
-/** Close enough to read a pack, wide enough to see its neighbours. */
-const MAX_FRAMING_ZOOM = 4;
+/** The share of the photo shown around a target, so that its neighbours tell where it is. */
+const SURROUNDINGS = 0.2;
 
 export function gazeAt(stage: Stage, target: Rect): Gaze {
   const { frame, fitted } = stage;
@@ -109,9 +108,8 @@ export function gazeAt(stage: Stage, target: Rect): Gaze {
     x: target.x + target.w / 2,
     y: target.y + target.h / 2,
     zoom: Math.min(
-      MAX_FRAMING_ZOOM,
-      (TARGET_FILL * frame.width) / (target.w * fitted.width),
-      (TARGET_FILL * frame.height) / (target.h * fitted.height),
+      frame.width / (Math.min(1, target.w + SURROUNDINGS) * fitted.width),
+      frame.height / (Math.min(1, target.h + SURROUNDINGS) * fitted.height),
     ),
   });
 }
