@@ -272,4 +272,6 @@ CREATE INDEX "visits_by_org" ON "visits" USING btree ("org_id","date");--> state
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "stores_by_org" ON "stores" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "stores_by_distributor" ON "stores" USING btree ("distributor_id");--> statement-breakpoint
-CREATE INDEX "users_by_org" ON "users" USING btree ("org_id");
+CREATE INDEX "users_by_org" ON "users" USING btree ("org_id");--> statement-breakpoint
+-- Trends read recent audits from an index alone, which works only on rows that have been vacuumed.
+ALTER TABLE "audits" SET (autovacuum_vacuum_scale_factor = 0.005);

@@ -17,7 +17,7 @@ import { ROUTES } from './routes';
 import { serveWebBuilds } from './web-builds';
 
 const ACCESS_TOKEN_LIFE = '15m';
-const IDLE_CONNECTION_MS = 120_000;
+const IDLE_CONNECTION_MS = 300_000;
 
 /** Pages load nothing from elsewhere. The app may be pointed at another server, though. */
 const CONTENT_POLICY = {
@@ -65,7 +65,7 @@ export async function buildApp(
   // No cookies are used, so another origin gains nothing that it has no token for.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(jwt, { secret: ctx.signingKey, sign: { expiresIn: ACCESS_TOKEN_LIFE } });
-  await app.register(fastifyStatic, { serve: false, root: ctx.media.root });
+  await app.register(fastifyStatic, { serve: false });
   await app.register(rateLimit, { global: false });
   app.decorate(
     'countRequest',

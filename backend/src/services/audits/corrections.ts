@@ -33,14 +33,18 @@ export function correctAudit(
     if (seenCorrections !== findings.corrections.length)
       throw conflict('stale', 'The boxes have changed since you opened this audit. Look again.');
 
+    const skus = [...findings.skus];
+    if (edit.action !== 'remove' && edit.skuId) {
+      const named = found(await loadSkus(tx, user.orgId, [edit.skuId]), 'SKU');
+      if (!skus.some((sku) => sku.id === named.id)) skus.push(named);
+      // The stored spelling, as a uuid may come in upper case.
+      edit = { ...edit, skuId: named.id };
+    }
     const usedIds = findings.corrections.map(({ boxId }) => boxId);
     const edited = applyBoxEdit(findings.shelf, edit, usedIds);
     if (!edited) throw notFound('box');
     const { shelf, change } = edited;
 
-    const skus = [...findings.skus];
-    if (change.toSkuId && !skus.some((sku) => sku.id === change.toSkuId))
-      skus.push(found(await loadSkus(tx, user.orgId, [change.toSkuId]), 'SKU'));
     const plan = { items: findings.items, passThreshold: audit.passThreshold };
     const score = scoreShelf(shelf.boxes, plan, indexSkus(skus));
     const machine = findings.machine ?? { ...findings.score, boxes: findings.shelf.boxes };
