@@ -3,6 +3,23 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/ui';
 import { makeStyles, radius, space, useLook } from '@/theme';
 
+const BULLET = '• ';
+
+/** Sets an answer's list items with a hanging indent. */
+function AnswerLines({ text }: { text: string }) {
+  const styles = useStyles();
+  return text.split(/\n+/).map((line, index) =>
+    line.startsWith(BULLET) ? (
+      <View key={index} style={styles.item}>
+        <AppText ink="secondary">•</AppText>
+        <AppText style={styles.itemText}>{line.slice(BULLET.length)}</AppText>
+      </View>
+    ) : (
+      <AppText key={index}>{line}</AppText>
+    ),
+  );
+}
+
 export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>) {
   const styles = useStyles();
   const own = role === 'user';
@@ -14,9 +31,7 @@ export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>) {
       testID={`${role}-message`}
       style={[styles.bubble, styles[role]]}
     >
-      <AppText selectable ink={own ? 'onFill' : 'text'}>
-        {text}
-      </AppText>
+      {own ? <AppText ink="onFill">{text}</AppText> : <AnswerLines text={text} />}
     </View>
   );
 }
@@ -33,11 +48,14 @@ export function WaitingBubble() {
 
 const useStyles = makeStyles((colors) => ({
   bubble: {
-    maxWidth: '90%',
+    maxWidth: '92%',
+    gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: space.ms,
     borderRadius: radius.card,
   },
+  item: { flexDirection: 'row', gap: space.sm },
+  itemText: { flexShrink: 1 },
   user: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: space.xs,

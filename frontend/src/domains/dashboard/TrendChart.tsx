@@ -12,7 +12,7 @@ const AXIS_WIDTH = 40;
 const SECTIONS = 4;
 const INSET = 6;
 /** With more bars than fit at this width, the chart scrolls. */
-const MIN_BAR_SLOT = 68;
+const MIN_BAR_SLOT = 66;
 
 interface PlotProps {
   points: Point[];
@@ -86,7 +86,8 @@ function Bars({ points, width }: PlotProps) {
       data={points.map(({ label, compliancePct }) => ({ label, value: compliancePct }))}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      // The library applies this twice.
+      initialSpacing={(slot - barWidth) / 4}
       frontColor={colors.accent}
       barBorderTopLeftRadius={space.xs}
       barBorderTopRightRadius={space.xs}
