@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { queueSubmission, retryItem, useQueuedSubmission } from '@/domains/outbox';
 import { api } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { size, space } from '@/theme';
 import { openAssistant } from '../itinerary/links';
 import { ReviewActions } from '../review/ReviewActions';
@@ -42,7 +43,7 @@ function Tool({ icon, label, onPress }: { icon: GlyphName; label: string; onPres
 
 const MAIN = { large: true, style: { flex: 1 } } as const;
 
-function Submit({ heading, audit }: { heading: Heading; audit?: Audit }) {
+function Submit({ heading, scored, minor }: { heading: Heading; scored: boolean; minor: boolean }) {
   const { id, visitId, title, subtitle } = heading;
   const stuck = useQueuedSubmission(id);
   const submission = useMutation({
@@ -53,7 +54,7 @@ function Submit({ heading, audit }: { heading: Heading; audit?: Audit }) {
 
   async function submit() {
     const confirmed =
-      !!audit?.verdict ||
+      scored ||
       (await askToConfirm({
         title: 'Submit without seeing the verdict?',
         message:
@@ -63,10 +64,12 @@ function Submit({ heading, audit }: { heading: Heading; audit?: Audit }) {
     if (confirmed) submission.mutate();
   }
 
+  if (minor) return <Tool icon="paper-plane-outline" label="Submit" onPress={submit} />;
+
   return (
     <ActionButton
       label="Submit"
-      variant={audit?.verdict ? 'filled' : 'outline'}
+      variant={scored ? 'filled' : 'outline'}
       busy={submission.isPending}
       onPress={submit}
       {...MAIN}
@@ -105,7 +108,9 @@ export function ActionBar({ heading, audit, offer, inVisit }: Props) {
   const ask = () => openAssistant('audit', id);
   const retakeIsMain = offer.retake && !offer.submit && !offer.resume;
   const hasMain = retakeIsMain || offer.submit || offer.retry || offer.review || offer.resume;
-  const leaves = !hasMain && inVisit;
+  const online = useOnline();
+  // With no verdict to wait for, the thing to do is to carry on with the visit.
+  const leaves = audit ? !hasMain && inVisit : !hasMain || (offer.submit && !online);
 
   return (
     <View style={styles.bar}>
@@ -126,7 +131,7 @@ export function ActionBar({ heading, audit, offer, inVisit }: Props) {
         ))}
       {offer.retry && <Retry id={id} queued={!audit} />}
       {retakeIsMain && <ActionButton label="Retake" onPress={() => retake(heading)} {...MAIN} />}
-      {offer.submit && <Submit heading={heading} audit={audit} />}
+      {offer.submit && <Submit heading={heading} scored={!!audit?.verdict} minor={leaves} />}
       {offer.review && <ReviewActions auditId={id} />}
       {offer.resume && (
         <ActionButton
@@ -135,9 +140,9 @@ export function ActionBar({ heading, audit, offer, inVisit }: Props) {
           {...MAIN}
         />
       )}
-      {(leaves || (!hasMain && !audit)) && (
+      {leaves && (
         <ActionButton
-          label="Back to the visit"
+          label="Back to visit"
           onPress={() => router.dismissTo(`/visit/${visitId}`)}
           {...MAIN}
         />

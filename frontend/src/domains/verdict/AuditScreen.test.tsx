@@ -60,6 +60,7 @@ describe('before the verdict', () => {
     const requests = openAudit({ audit: () => answer, outbox: [queuedPhoto()] });
     await stateIs('Queued (offline)');
     expect(screen.getByText('Low light')).toBeOnTheScreen();
+    expect(button('Back to visit')).toBeOnTheScreen();
     expect(requests).toEqual([]);
 
     act(() => {
@@ -123,6 +124,12 @@ describe('with a verdict', () => {
       expect(button(name)).toBeOnTheScreen();
     expect(button('B: expected 2, found 0, Missing')).toBeOnTheScreen();
     expect(button(/Fix first: Add 2 facings of B on tier 1/)).toBeOnTheScreen();
+  });
+
+  test('a photo of another bay is questioned, with no restocking advice up top', async () => {
+    openAudit({ audit: aScoredAudit(shelfOf('CCDDEE'), ['AAAABB']) });
+    expect(await screen.findByText(/Is this the right bay/)).toBeOnTheScreen();
+    expect(button(/Fix first/)).toBeNull();
   });
 
   test('the overlay can be switched off, and a tapped line brings it back', async () => {

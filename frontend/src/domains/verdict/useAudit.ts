@@ -4,7 +4,7 @@ import { api, toFailure } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
 
 /** Most verdicts come within seconds. A long wait is not worth the battery. */
-export const pollDelayMs = (polls: number): number => (polls < 25 ? 300 : polls < 60 ? 1000 : 5000);
+const pollDelayMs = (polls: number): number => (polls < 25 ? 300 : polls < 60 ? 1000 : 5000);
 
 export function useAudit(id: string, onServer: boolean) {
   return useQuery({

@@ -17,7 +17,9 @@ export function VerdictCard({ audit, evidence, doubts }: Props) {
   const { colors } = useLook();
   const { label, tone } = VERDICT_PILLS[audit.verdict];
   const passed = audit.verdict === 'pass';
-  const firstFix = passed ? undefined : audit.insights.fixes[0];
+  // Of the wrong bay, or half of one, the first thing to fix is the photo, as its notice says.
+  const misframed = audit.insights.notices.some(({ kind }) => kind !== 'unreadable');
+  const firstFix = passed || misframed ? undefined : audit.insights.fixes[0];
   const figures = [
     {
       of: 'compliance',
