@@ -5,6 +5,7 @@ import * as Location from 'expo-location';
 import { router } from 'expo-router';
 import { DeviceMotion } from 'expo-sensors';
 import { AppState, Linking } from 'react-native';
+import { VeilContext } from '@/components/ui';
 import { queueCapture } from '@/domains/outbox';
 import { aVisit } from '@/testing/fixtures';
 import { renderSignedIn } from '@/testing/render';
@@ -14,6 +15,7 @@ import { CameraScreen } from './CameraScreen';
 // What only a phone has: lenses, the light, haptics and the system's settings.
 
 const visit = aVisit();
+const mockStopGps = jest.fn();
 const mockVisitId = visit.id;
 const mockNative = {
   getAvailableLensesAsync: jest.fn(),
@@ -59,7 +61,7 @@ jest.mock('expo-location', () => ({
       mocked: true,
       timestamp: Date.now(),
     });
-    return { remove() {} };
+    return { remove: mockStopGps };
   },
 }));
 jest.mock('@/services/device/still', () => ({
@@ -83,8 +85,14 @@ function allowCamera(granted: boolean) {
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
 }
 
+const under = (cover: string | null) => (
+  <VeilContext value={cover}>
+    <CameraScreen />
+  </VeilContext>
+);
+
 async function openCamera() {
-  renderSignedIn(<CameraScreen />);
+  renderSignedIn(under(null));
   const camera = await screen.findByTestId('camera');
   await act(() => camera.props.onCameraReady());
 }
@@ -173,6 +181,18 @@ it('blocks capture while location is switched off', async () => {
   renderSignedIn(<CameraScreen />);
   await screen.findByText('Location is switched off');
   expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+it('closes the camera and stops the GPS under the lock', async () => {
+  await openCamera();
+  await act(async () => screen.rerender(under('the lock')));
+  expect(screen.queryByTestId('camera')).toBeNull();
+  expect(mockStopGps).toHaveBeenCalledTimes(1);
+
+  await act(async () => screen.rerender(under(null)));
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  await act(() => screen.getByTestId('camera').props.onCameraReady());
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });
 
 it('says when the camera fails to start, and starts it again', async () => {

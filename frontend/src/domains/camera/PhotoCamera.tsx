@@ -81,7 +81,7 @@ export function PhotoCamera({ subject, of, onSaved, onChoosePicture }: Props) {
       subject={subject}
       viewfinder={viewfinder}
       saver={saver}
-      busy={busy}
+      capturing={shooting}
       frozenUri={saver.held?.draft.uri}
       quarterTurns={quarterTurns}
       guides={{

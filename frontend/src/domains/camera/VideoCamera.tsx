@@ -5,7 +5,7 @@ import { Shutter } from './components/buttons';
 import { CameraFrame } from './components/CameraFrame';
 import { Hint } from './components/Hint';
 import { CAMERA_COLORS } from './look';
-import type { Subject } from './saving/subject';
+import { SHORTEST_RECORDING_MS, type Subject } from './saving/subject';
 import { useCaptureSaver } from './saving/useCaptureSaver';
 import { useViewfinder } from './shooting/useViewfinder';
 
@@ -35,12 +35,12 @@ export function VideoCamera({
 }) {
   const viewfinder = useViewfinder('video');
   const [recording, setRecording] = useState(false);
-  const pressed = useRef(false);
+  const startedAt = useRef<number>(undefined);
   const saver = useCaptureSaver({ subject, unsaved: recording, onSaved });
 
   async function record() {
-    if (pressed.current) return;
-    pressed.current = true;
+    if (startedAt.current) return;
+    startedAt.current = Date.now();
     setRecording(true);
     const capturedAt = new Date().toISOString();
     try {
@@ -49,17 +49,27 @@ export function VideoCamera({
     } catch (error) {
       notify.failure("The video wasn't recorded", error);
     } finally {
-      pressed.current = false;
+      startedAt.current = undefined;
       setRecording(false);
     }
   }
+
+  const { mount, inView } = viewfinder;
+  function stop() {
+    if (Date.now() - (startedAt.current ?? 0) >= SHORTEST_RECORDING_MS)
+      mount.camera.stopRecording();
+  }
+
+  useEffect(() => {
+    if (recording && !inView) mount.camera.stopRecording();
+  }, [mount, recording, inView]);
 
   return (
     <CameraFrame
       subject={subject}
       viewfinder={viewfinder}
       saver={saver}
-      busy={recording || saver.held !== undefined}
+      capturing={recording}
       guides={{
         top: recording && <RecordingClock />,
         bottom: (
@@ -76,7 +86,7 @@ export function VideoCamera({
           look={recording ? 'stop' : 'record'}
           disabled={!viewfinder.ready}
           busy={saver.held !== undefined}
-          onPress={recording ? () => viewfinder.mount.camera.stopRecording() : record}
+          onPress={recording ? stop : record}
         />
       }
     />

@@ -3,6 +3,7 @@ export { SensorGate } from './access/SensorGate';
 export { CameraScreen } from './CameraScreen';
 export { PhotoCamera } from './PhotoCamera';
 export { SaveStatus } from './saving/SaveStatus';
-export type { Subject } from './saving/subject';
+export { SHORTEST_RECORDING_MS, type Subject } from './saving/subject';
 export { useCaptureSaver } from './saving/useCaptureSaver';
+export { useInView } from './useInView';
 export { VideoCamera } from './VideoCamera';

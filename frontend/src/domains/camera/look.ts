@@ -7,7 +7,7 @@ export const CAMERA_COLORS = {
   quietInk: '#CBD5E1',
   /** Keeps white and yellow text at 4.5:1 over a white shelf. */
   pill: 'rgba(0, 0, 0, 0.78)',
-  shade: 'rgba(0, 0, 0, 0.35)',
+  shade: 'rgba(0, 0, 0, 0.62)',
   button: 'rgba(255, 255, 255, 0.16)',
   dimmed: 'rgba(255, 255, 255, 0.45)',
   good: PALETTE.dark.good,

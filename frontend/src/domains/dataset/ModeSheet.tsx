@@ -6,7 +6,7 @@ import { radius } from '@/theme';
 import { isComplete, type Target } from './progress';
 
 const DETAILS: Record<CaptureKind, string> = {
-  photo: "The pack, at the camera's full resolution",
+  photo: 'The pack, at full resolution',
   video: `A scan of the shelf, up to ${LIMITS.videoSeconds} seconds`,
   voice: `A spoken remark, up to ${LIMITS.voiceSeconds} seconds`,
   text: 'Typed, or read from an image',

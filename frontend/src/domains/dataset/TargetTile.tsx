@@ -18,7 +18,7 @@ export function TargetTile({ target, onPress }: { target: Target; onPress(): voi
           {sku.name}
         </AppText>
         <AppText variant="caption" ink="secondary" numberOfLines={1}>
-          {sku.brand || sku.code}
+          {sku.code}
         </AppText>
       </View>
       <View style={styles.count}>

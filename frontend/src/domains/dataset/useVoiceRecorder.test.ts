@@ -11,7 +11,11 @@ const mockRecorder = {
   getStatus: () => ({ durationMillis: Date.now() - mockRecorder.startedAt }),
 };
 
-jest.mock('@/domains/camera', () => ({ useCaptureSaver: () => mockSaver }));
+jest.mock('@/domains/camera', () => ({
+  SHORTEST_RECORDING_MS: 1000,
+  useCaptureSaver: () => mockSaver,
+  useInView: () => true,
+}));
 jest.mock('expo-audio', () => ({
   RecordingPresets: {},
   setAudioModeAsync: async () => {},
@@ -23,6 +27,8 @@ it('records once for a double tap, and stops and saves by itself at 60 s', async
   const subject = { title: 'Oat Rings', subtitle: 'New packs', purpose: {} };
   const { result } = renderHook(() => useVoiceRecorder(subject, jest.fn()));
   await act(() => Promise.all([result.current.toggle(), result.current.toggle()]));
+  await act(() => result.current.toggle());
+  expect(mockRecorder.stop).not.toHaveBeenCalled();
   expect(mockRecorder.record).toHaveBeenCalledTimes(1);
 
   await act(() => jest.advanceTimersByTimeAsync(59_000));

@@ -3,21 +3,23 @@ import { noop } from 'es-toolkit';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { notify } from '@/components/ui';
-import { useCaptureSaver, type Subject } from '@/domains/camera';
+import { SHORTEST_RECORDING_MS, useCaptureSaver, useInView, type Subject } from '@/domains/camera';
 
 const TICK_MS = 200;
 
-/** Records until it is stopped or reaches the limit, then saves the note. */
+/** Records until it is stopped, goes out of view or reaches the limit, then saves the note. */
 export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
   const [capturedAt, setCapturedAt] = useState<string>();
   const [seconds, setSeconds] = useState(0);
+  const inView = useInView();
   const switching = useRef(false);
   const recording = capturedAt !== undefined;
   const saver = useCaptureSaver({ subject, unsaved: recording, onSaved });
 
   async function toggle() {
     if (switching.current) return;
+    if (recording && recorder.getStatus().durationMillis < SHORTEST_RECORDING_MS) return;
     switching.current = true;
     try {
       if (capturedAt) {
@@ -44,7 +46,7 @@ export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
   const tick = useEffectEvent(() => {
     const recordedMs = recorder.getStatus().durationMillis;
     setSeconds(Math.min(Math.round(recordedMs / 1000), LIMITS.voiceSeconds));
-    if (recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void toggle();
+    if (!inView || recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void toggle();
   });
   useEffect(() => {
     if (!capturedAt) return;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { compact } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -79,6 +80,8 @@ function open(userId: string): Outbox {
 
 const scheduleBackgroundSync = defineBackgroundWork('outbox-sync', async () => {
   const account = await restoreAccount();
+  // What the app last heard of the network may be hours old.
+  await NetInfo.refresh();
   if (account) await open(account.user.id).drain();
 });
 

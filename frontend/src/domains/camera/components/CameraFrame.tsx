@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph, goBack, useIsVeiled } from '@/components/ui';
+import { Glyph, goBack } from '@/components/ui';
 import { useOnline } from '@/services/connectivity';
 import { size, space } from '@/theme';
 import { CAMERA_COLORS } from '../look';
 import type { GpsSignal } from '../position/usePosition';
-import { SaveStatus } from '../saving/SaveStatus';
+import { needsStatus, SaveStatus } from '../saving/SaveStatus';
 import type { Subject } from '../saving/subject';
 import type { CaptureSaver } from '../saving/useCaptureSaver';
 import { RoundButton, ZoomChips } from './buttons';
@@ -24,8 +24,6 @@ const SIGNALS: Record<GpsSignal, { words: string; color: string }> = {
 interface Props extends PreviewProps {
   subject: Subject;
   saver: CaptureSaver;
-  /** A capture is under way, so the lens stays as it is. */
-  busy: boolean;
   shutter: ReactNode;
   /** A button at the shutter's left. */
   aside?: ReactNode;
@@ -34,11 +32,10 @@ interface Props extends PreviewProps {
 }
 
 /** What the photo and the video camera share: header, preview, zoom, light and GPS. */
-export function CameraFrame({ subject, saver, busy, shutter, aside, question, ...preview }: Props) {
+export function CameraFrame({ subject, saver, shutter, aside, question, ...preview }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const insets = useSafeAreaInsets();
   const online = useOnline();
-  const veiled = useIsVeiled();
   const { viewfinder } = preview;
   const { torch } = viewfinder;
   const signal = SIGNALS[saver.signal];
@@ -46,7 +43,7 @@ export function CameraFrame({ subject, saver, busy, shutter, aside, question, ..
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      {!veiled && <StatusBar style="light" />}
+      {viewfinder.inView && <StatusBar style="light" />}
       <View style={styles.header}>
         <RoundButton icon="close" label="Close camera" onPress={goBack} />
         <View style={styles.titles}>
@@ -73,13 +70,17 @@ export function CameraFrame({ subject, saver, busy, shutter, aside, question, ..
 
       <View
         aria-hidden={covered}
-        style={[styles.controls, covered && styles.inert, !!question && styles.unseen]}
+        style={[
+          styles.controls,
+          covered && styles.inert,
+          (!!question || needsStatus(saver)) && styles.unseen,
+        ]}
       >
         <View style={styles.zooms}>
           <ZoomChips
             zooms={viewfinder.zooms}
             zoom={viewfinder.zoom}
-            disabled={busy || !viewfinder.ready}
+            disabled={preview.capturing || !viewfinder.ready}
             onChange={viewfinder.setZoom}
           />
         </View>

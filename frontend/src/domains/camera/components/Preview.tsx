@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ActionButton, Glyph } from '@/components/ui';
 import { Viewfinder } from '@/services/device/Viewfinder';
@@ -10,6 +10,8 @@ import { CameraText } from './CameraText';
 
 export interface PreviewProps {
   viewfinder: ViewfinderState;
+  /** A photo or video is being taken, so the camera stays open even out of view. */
+  capturing: boolean;
   /** A photo that has been taken, shown in place of the live picture. */
   frozenUri?: string;
   /** How the phone is held. The guides turn against it, as the screen itself stays in portrait. */
@@ -17,13 +19,37 @@ export interface PreviewProps {
   guides: { top?: ReactNode; centre?: ReactNode; bottom?: ReactNode };
 }
 
+function LivePicture({ viewfinder }: Pick<PreviewProps, 'viewfinder'>) {
+  const { mode, mount, zoom, torch, setFeatures, fail } = viewfinder;
+  useEffect(() => () => setFeatures(undefined), [setFeatures]);
+  return (
+    <Viewfinder
+      ref={(handle) => mount.attach(handle)}
+      mode={mode}
+      zoom={zoom}
+      torch={torch}
+      onReady={setFeatures}
+      onError={fail}
+    />
+  );
+}
+
 /** The whole of the camera's picture, never cropped, with the guides over it. */
-export function Preview({ viewfinder, frozenUri, quarterTurns = 0, guides }: PreviewProps) {
+export function Preview({
+  viewfinder,
+  capturing,
+  frozenUri,
+  quarterTurns = 0,
+  guides,
+}: PreviewProps) {
   const [stage, setStage] = useState({ width: 0, height: 0 });
-  const { mode, mount, features, zoom, torch } = viewfinder;
+  const { features } = viewfinder;
   const aspect = features?.aspect ?? 3 / 4;
   const width = Math.min(stage.width, stage.height * aspect);
-  const turned = quarterTurns % 2 ? { width: stage.height, height: stage.width } : stage;
+  const picture = { width, height: width / aspect };
+  // A wide picture on an upright screen is too low to hold the guides, which then lie around it.
+  const room = { width: stage.width, height: aspect < 1 ? picture.height : stage.height };
+  const turned = quarterTurns % 2 ? { width: room.height, height: room.width } : room;
 
   return (
     <View
@@ -42,15 +68,8 @@ export function Preview({ viewfinder, frozenUri, quarterTurns = 0, guides }: Pre
           <ActionButton label="Try again" onPress={viewfinder.reopen} />
         </View>
       ) : (
-        <View style={[styles.picture, { width, height: width / aspect }]}>
-          <Viewfinder
-            ref={(handle) => mount.attach(handle)}
-            mode={mode}
-            zoom={zoom}
-            torch={torch}
-            onReady={viewfinder.setFeatures}
-            onError={viewfinder.fail}
-          />
+        <View style={[styles.picture, picture]}>
+          {(viewfinder.inView || capturing) && <LivePicture viewfinder={viewfinder} />}
           {frozenUri && (
             <Image
               source={{ uri: frozenUri }}
@@ -132,7 +151,7 @@ const styles = StyleSheet.create({
   trouble: { gap: space.ms, padding: space.lg, ...centred },
   over: { position: 'absolute' },
   guides: { pointerEvents: 'none', ...centred },
-  hints: { position: 'absolute', left: space.md, right: space.md, gap: 6, alignItems: 'center' },
-  top: { top: space.lg },
-  bottom: { bottom: space.lg },
+  hints: { position: 'absolute', left: space.lg, right: space.lg, gap: 6, alignItems: 'center' },
+  top: { top: space.md + space.xs },
+  bottom: { bottom: space.md + space.xs },
 });

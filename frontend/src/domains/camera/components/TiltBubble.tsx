@@ -8,7 +8,7 @@ import { Hint } from './Hint';
 
 const BUBBLE = 20;
 const TARGET = 44;
-const DIAL = 132;
+const DIAL = 120;
 /** The bubble touches the target's rim just where the phone stops being level. */
 const PX_PER_DEG = (TARGET - BUBBLE) / 2 / LEVEL_WITHIN_DEG;
 const REACH = (DIAL - BUBBLE) / 2;
@@ -25,16 +25,13 @@ export function TiltBubble({ store }: { store: TiltStore }) {
   const color = isLevel(tilt) ? CAMERA_COLORS.good : CAMERA_COLORS.warn;
   const rim = isLevel(tilt) ? color : CAMERA_COLORS.ink;
   return (
-    <View aria-hidden style={styles.dial}>
+    <View aria-hidden style={[styles.dial, isLevel(tilt) && styles.level]}>
       <View style={[styles.horizon, { transform: [{ rotate: `${-tilt.rollDeg}deg` }] }]}>
         <View style={[styles.arm, { backgroundColor: rim }]} />
         <View style={[styles.arm, { backgroundColor: rim }]} />
       </View>
       <View style={[styles.target, { borderColor: rim }]} />
-      <View
-        testID="tilt-bubble"
-        style={[styles.bubble, { backgroundColor: color, transform: bubbleOffset(tilt) }]}
-      />
+      <View style={[styles.bubble, { backgroundColor: color, transform: bubbleOffset(tilt) }]} />
     </View>
   );
 }
@@ -67,7 +64,6 @@ export function TiltHint({ store }: { store: TiltStore }) {
   );
 }
 
-const outlined = { boxShadow: `0 0 3px ${CAMERA_COLORS.pill}` };
 const circle = (side: number) =>
   ({ position: 'absolute', width: side, height: side, borderRadius: radius.round }) as const;
 
@@ -76,10 +72,13 @@ const styles = StyleSheet.create({
     ...circle(DIAL),
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: CAMERA_COLORS.dimmed,
     backgroundColor: CAMERA_COLORS.shade,
   },
+  level: { borderWidth: 3, borderColor: CAMERA_COLORS.good },
   horizon: { position: 'absolute', flexDirection: 'row', gap: TARGET + 12 },
-  arm: { width: 28, height: 2, borderRadius: 1, ...outlined },
-  target: { ...circle(TARGET), borderWidth: 2, ...outlined },
-  bubble: { ...circle(BUBBLE), ...outlined },
+  arm: { width: 24, height: 2, borderRadius: 1 },
+  target: { ...circle(TARGET), borderWidth: 2 },
+  bubble: { ...circle(BUBBLE) },
 });

@@ -4,8 +4,8 @@ import type { FrameFault } from './frameQuality';
 const FAULTS: FrameFault[] = ['low_light', 'glare', 'blur'];
 
 export const FAULT_ADVICE: Record<FrameFault, string> = {
-  low_light: 'Add light, or step out of its way',
-  glare: 'Step aside until the reflection moves off',
+  low_light: 'Add light, and hold still',
+  glare: 'Step aside from the reflection',
   blur: 'Hold still, or wipe the lens',
 };
 

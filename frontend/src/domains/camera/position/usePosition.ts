@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { watchPosition } from '@/services/device/location';
-import { useInForeground } from '../useInForeground';
+import { useInView } from '../useInView';
 import { FixTracker, isGoodFix } from './fixTracker';
 
 export type GpsSignal = 'searching' | 'weak' | 'good';
@@ -9,20 +9,21 @@ export type GpsSignal = 'searching' | 'weak' | 'good';
 export function usePosition(): { tracker: FixTracker; signal: GpsSignal } {
   const [tracker] = useState(() => new FixTracker());
   const [signal, setSignal] = useState<GpsSignal>('searching');
-  const inForeground = useInForeground();
+  const inView = useInView();
 
   useEffect(() => {
-    if (!inForeground) return;
+    if (!inView) return;
+    // Not on stopping: a recording that the lock cuts short still needs the last fix.
+    tracker.clear();
     const stop = watchPosition((fix) => {
       tracker.add(fix);
       setSignal(isGoodFix(tracker.best()) ? 'good' : 'weak');
     });
     return () => {
       stop();
-      tracker.clear();
       setSignal('searching');
     };
-  }, [tracker, inForeground]);
+  }, [tracker, inView]);
 
   return { tracker, signal };
 }

@@ -17,11 +17,17 @@ const TROUBLE = {
   },
 } as const;
 
-/** What is keeping a take from being saved, if anything. */
-export function SaveStatus({ saver: { held, signal, retry, discard } }: { saver: CaptureSaver }) {
-  const { colors } = useLook();
+/** With a good fix at hand, saving is too quick to be worth a word. */
+export const needsStatus = ({ held, signal }: CaptureSaver): boolean =>
+  held !== undefined && (held.phase in TROUBLE || (held.phase === 'locating' && signal !== 'good'));
 
-  if (held?.phase === 'locating' && signal !== 'good')
+/** What is keeping a take from being saved, if anything. */
+export function SaveStatus({ saver }: { saver: CaptureSaver }) {
+  const { colors } = useLook();
+  const { held, retry, discard } = saver;
+  if (!held || !needsStatus(saver)) return null;
+
+  if (held.phase !== 'no_position' && held.phase !== 'failed')
     return (
       <Panel role="status">
         <ListRow
@@ -32,7 +38,6 @@ export function SaveStatus({ saver: { held, signal, retry, discard } }: { saver:
       </Panel>
     );
 
-  if (held?.phase !== 'no_position' && held?.phase !== 'failed') return null;
   const { icon, title, advice } = TROUBLE[held.phase];
   return (
     <Panel role="alert">

@@ -1,6 +1,9 @@
 import type { NewCapture } from '@shelf-audit/core';
-import { randomUUID } from 'expo-crypto';
 import type { CaptureDraft } from '@/domains/outbox';
+import { newId } from '@/services/device/newId';
+
+/** A stop any sooner is the second half of a double tap on start. */
+export const SHORTEST_RECORDING_MS = 1000;
 
 /** What a capture is of, and the names that it is listed under. */
 export interface Subject {
@@ -19,5 +22,5 @@ export type Take = { uri: string } & Pick<NewCapture, 'kind'> &
 
 export function draftOf({ purpose, ...labels }: Subject, { uri, ...fields }: Take): CaptureDraft {
   const capturedAt = new Date().toISOString();
-  return { ...labels, uri, capture: { id: randomUUID(), capturedAt, ...purpose, ...fields } };
+  return { ...labels, uri, capture: { id: newId(), capturedAt, ...purpose, ...fields } };
 }

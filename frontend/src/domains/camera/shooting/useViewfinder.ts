@@ -1,8 +1,7 @@
 import type { Zoom } from '@shelf-audit/core';
 import { useState } from 'react';
-import { useIsVeiled } from '@/components/ui';
 import type { CameraFeatures, ViewfinderHandle } from '@/services/device/viewfinder.types';
-import { useInForeground } from '../useInForeground';
+import { useInView } from '../useInView';
 
 /** Holds the mounted viewfinder for code that runs outside a render. */
 class Mount {
@@ -24,8 +23,7 @@ export function useViewfinder(mode: 'picture' | 'video') {
   const [broken, setBroken] = useState(false);
   const [zoom, setZoom] = useState<Zoom>(1);
   const [torch, setTorch] = useState(false);
-  const veiled = useIsVeiled();
-  const inView = useInForeground() && !veiled;
+  const inView = useInView();
 
   const zooms: Zoom[] = [1];
   if (features?.ultraWide) zooms.unshift(0.5);
@@ -39,11 +37,9 @@ export function useViewfinder(mode: 'picture' | 'video') {
     setFeatures,
     /** The preview is running and can be seen. */
     ready: features !== undefined && !broken && inView,
+    inView,
     broken,
-    fail() {
-      setFeatures(undefined);
-      setBroken(true);
-    },
+    fail: () => setBroken(true),
     reopen: () => setBroken(false),
     zooms,
     zoom,

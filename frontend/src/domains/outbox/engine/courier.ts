@@ -5,6 +5,8 @@ import type { Ledger } from './ledger';
 import { Refusal, type Ports } from './ports';
 import { afterFailedTry, nextUp } from './schedule';
 
+const PROGRESS_STEPS = 20;
+
 /** The one worker: it sends a ledger's items one at a time and keeps the backoff timer. */
 export class Courier {
   private round: Promise<void> | undefined;
@@ -69,7 +71,11 @@ export class Courier {
         files: ports.files,
         transport: ports.transport,
         signal,
-        onProgress: (progress) => ledger.show(item.id, { progress }),
+        onProgress(share) {
+          // In steps, as every change redraws the screens that list the queue.
+          const progress = Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS;
+          if (progress > (ledger.find(item.id)?.progress ?? 1)) ledger.show(item.id, { progress });
+        },
       });
       if (signal.aborted) return;
       ports.onSynced(item);

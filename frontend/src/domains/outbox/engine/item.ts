@@ -12,7 +12,7 @@ const commonSchema = z.object({
   visitId: z.string().nullable(),
   syncState: z.enum(['pending', 'uploading', 'error']),
   /** The share of the file that the current try has sent. */
-  progress: z.number(),
+  progress: z.number().catch(0),
   retryCount: z.int(),
   nextTryAt: z.number().nullable(),
   /** Why the last try failed. A refusal is tried again only when the user asks. */

@@ -24,7 +24,6 @@ export function follows(item: OutboxItem, earlier: OutboxItem): boolean {
 
 /** A refused item holds up nothing but its own submission, which has no meaning without it. */
 export const isHeldUp = (item: OutboxItem, queue: OutboxItem[]): boolean =>
-  item.type !== 'deletion' &&
   queue.some((other) => follows(item, other) && (item.type === 'submission' || !isRefused(other)));
 
 function waitMs(item: OutboxItem, now: number): number {
@@ -38,12 +37,13 @@ export function nextUp(
   queue: OutboxItem[],
   now: number,
 ): { item: OutboxItem; waitMs: number } | undefined {
-  let next;
+  let next: { item: OutboxItem; waitMs: number } | undefined;
   for (const item of queue) {
-    if (item.syncState !== 'pending' || isHeldUp(item, queue)) continue;
     const wait = waitMs(item, now);
-    if (wait === 0) return { item, waitMs: 0 };
-    if (!next || wait < next.waitMs) next = { item, waitMs: wait };
+    const sooner = !next || wait < next.waitMs;
+    if (!sooner || item.syncState !== 'pending' || isHeldUp(item, queue)) continue;
+    next = { item, waitMs: wait };
+    if (wait === 0) break;
   }
   return next;
 }
