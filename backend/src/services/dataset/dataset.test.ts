@@ -154,6 +154,11 @@ describe('reading text', () => {
       expect(reply.json()).toEqual({ text: 'Wholegrain oats 62%\nBest before 12 March' });
   });
 
+  it('reads a pack that has both', async () => {
+    const { text } = (await read(await drawPack(PACKS.honeyGranola, 1000))).json();
+    expect(text).toMatch(/^Honey\nGRANOLA$/m);
+  });
+
   it('finds nothing in a blank picture, and refuses a non-picture or a non-collector', async () => {
     const blank = await label('#fff', '#fff').png().toBuffer();
     expect((await read(blank)).json()).toEqual({ text: '' });

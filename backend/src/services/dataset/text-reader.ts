@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
+import { overlapArea } from '@shelf-audit/core';
 import { Semaphore, withTimeout } from 'es-toolkit';
+import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
 import { Refusal } from '../../errors';
 import type { Context } from '../context';
@@ -7,11 +9,42 @@ import type { Bytes } from '../media';
 
 const LONG_EDGE_PX = 2000;
 const MAX_WAITING = 8;
-const TIME_LIMIT_MS = 60_000;
-/** Below this, a line is nearly always artwork taken for letters. */
-const MIN_LINE_CONFIDENCE = 50;
+const TIME_LIMIT_MS = 45_000;
+
+/** Paragraphs on a plain ground. A line under `minConfidence` is artwork taken for letters. */
+const PRINT = { layout: Tesseract.PSM.AUTO, threshold: '0', minConfidence: 50 };
+/** Scattered words on coloured panels, which need a local threshold (Sauvola's). */
+const LETTERING = { layout: Tesseract.PSM.SPARSE_TEXT, threshold: '2', minConfidence: 75 };
 
 const english: { langPath: string } = createRequire(import.meta.url)('@tesseract.js-data/eng');
+
+async function readLines(
+  worker: Tesseract.Worker,
+  picture: Buffer,
+  { layout, threshold, minConfidence }: typeof PRINT,
+) {
+  await worker.setParameters({
+    tessedit_pageseg_mode: layout,
+    thresholding_method: threshold,
+    debug_file: '/dev/null',
+  });
+  const { data } = await withTimeout(
+    () => worker.recognize(picture, {}, { blocks: true }),
+    TIME_LIMIT_MS,
+  );
+  return (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
+    .filter(
+      ({ confidence, text }) => confidence >= minConfidence && /[\p{L}\d].*[\p{L}\d]/u.test(text),
+    )
+    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
+      text: text.trim(),
+      x: x0,
+      y: y0,
+      w: x1 - x0,
+      h: y1 - y0,
+    }));
+}
 
 /** A worker lives for one picture: readings are rare, and it holds over 100 MB. */
 async function recognise(picture: Buffer): Promise<string> {
@@ -23,19 +56,20 @@ async function recognise(picture: Buffer): Promise<string> {
     errorHandler: () => {},
   });
   try {
-    await worker.setParameters({
-      tessedit_pageseg_mode: Tesseract.PSM.AUTO,
-      debug_file: '/dev/null',
-    });
-    const { data } = await withTimeout(
-      () => worker.recognize(picture, { rotateAuto: true }, { blocks: true }),
-      TIME_LIMIT_MS,
+    const printed = await readLines(worker, picture, PRINT);
+    // The negative shows up the light lettering that packs are full of.
+    const lettered = await readLines(
+      worker,
+      await sharp(picture).negate().png().toBuffer(),
+      LETTERING,
     );
-    return (data.blocks ?? [])
-      .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
-      .filter((line) => line.confidence >= MIN_LINE_CONFIDENCE && /[\p{L}\d]/u.test(line.text))
-      .map((line) => line.text.trim())
-      .join('\n');
+    const missed = lettered.filter((line) =>
+      printed.every((other) => overlapArea(line, other) === 0),
+    );
+    // Print keeps its reading order, which may run in columns.
+    for (const line of missed)
+      printed.splice(printed.findLastIndex((other) => other.y < line.y) + 1, 0, line);
+    return printed.map((line) => line.text).join('\n');
   } finally {
     await worker.terminate();
   }

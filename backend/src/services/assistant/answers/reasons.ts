@@ -2,6 +2,7 @@ import { countOf, formatPct, indexSkus, isAwaitingAnalysis, skuName } from '@she
 import { and, between, desc, eq, isNull, or, type SQL } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { auditFindings, audits, stores } from '../../../db/schema';
+import { shiftDay } from '../../dashboard/days';
 import { visibleAudits } from '../../permissions';
 import { auditsOf, describeFocus, type Focus } from '../focus';
 import { describePeriod, trailing, whole, type Period } from '../understanding/periods';
@@ -85,7 +86,9 @@ async function explainLatest(asking: Asking, period: Period, asked?: Focus): Pro
     findAudits(asking, and(within, FAULTED)),
   ]);
 
-  const scope = compact([focus && describeFocus(focus), describePeriod(period, today)]).join(' ');
+  const when =
+    reading.periods.length > 0 ? describePeriod(period, today) : `in the last ${RECENT_DAYS} days`;
+  const scope = compact([focus && describeFocus(focus), when]).join(' ');
   if (!latest) return `I have no data for that: there are no audits ${scope} in your records.`;
   const newest = explain(latest, titleOf(latest, today));
   if (!faulted) return `No audit failed ${scope}. The latest: ${newest}`;
@@ -96,6 +99,8 @@ async function explainLatest(asking: Asking, period: Period, asked?: Focus): Pro
 /** Explains what is on screen, unless the question points to another time or place. */
 export async function auditReasons(asking: Asking): Promise<string> {
   const { subject, reading, today } = asking;
+  // Up to tomorrow, as the store's date may be ahead of the asker's.
+  const recently = trailing(shiftDay(today, 1), 'day', RECENT_DAYS);
   const pointsElsewhere = reading.periods.length > 0 || reading.reach === 'everywhere';
   const here = askedFocuses(asking).every(({ id }) => id === subject.focus.id);
 
@@ -110,9 +115,9 @@ export async function auditReasons(asking: Asking): Promise<string> {
   if (subject.contextType === 'visit' && here && !pointsElsewhere) {
     const current = and(eq(audits.visitId, subject.contextId), isNull(audits.replacedBy));
     const found = await findAudits(asking, current, MAX_OF_A_VISIT);
-    if (found.length === 0) return 'This visit has no audit yet, so there is no result to explain.';
-    return found.map((each) => explain(each, each.audit.planogramName)).join('\n\n');
+    if (found.length > 0)
+      return found.map((each) => explain(each, each.audit.planogramName)).join('\n\n');
+    return `This visit has no audit yet.\n${await explainLatest(asking, recently)}`;
   }
-  // A day ahead too, as the store's date may be ahead of the asker's.
-  return answerEach(asking, trailing(whole('day', today, 1).to, 'day', RECENT_DAYS), explainLatest);
+  return answerEach(asking, recently, explainLatest);
 }

@@ -47,9 +47,12 @@ async function describeVisits(asking: Asking, period: Period, focus?: Focus): Pr
   const counts = await countVisits(db, user, period, narrowing);
 
   const left = leftOf(counts);
-  const has = forTeam ? 'Your team has' : 'You have';
+  const isOver = period.to < today && left === 0;
+  const has = forTeam ? `Your team ${isOver ? 'had' : 'has'}` : `You ${isOver ? 'had' : 'have'}`;
   const scope = compact([focus && describeFocus(focus), describePeriod(period, today)]).join(' ');
   if (counts.total === 0) return `${has} no visits scheduled ${scope}.`;
+  if (isOver)
+    return `${has} ${countOf(counts.total, 'visit')} ${scope}: ${counts.completed} completed, ${counts.missed} missed.`;
 
   const missed = counts.missed > 0 ? `, ${counts.missed} missed` : '';
   const progress =

@@ -11,7 +11,7 @@ const MIN_PROBABILITY = 0.5;
 const ANY_DAY = { today: '2000-01-03' };
 
 export interface LanguageModel {
-  /** Whether the word is in the examples or the calendar. */
+  /** Whether the word is in the calendar, or in an example that is within scope. */
   knows(word: string): boolean;
   respell(word: string): string;
   /** Takes respelled words. */
@@ -27,6 +27,8 @@ export const languageModel = once(async (): Promise<LanguageModel> => {
   const counts = new Map<string, number>();
   for (const word of [...CALENDAR_WORDS, ...examples.flatMap(({ words }) => words)])
     counts.set(word, (counts.get(word) ?? 0) + 1);
+  const inScope = examples.filter(({ label }) => label !== 'unsupported');
+  const known = new Set([...CALENDAR_WORDS, ...inScope.flatMap(({ words }) => words)]);
   const mend = createSpeller(counts);
 
   async function toSentences(wordings: string[][]): Promise<Sentence[]> {
@@ -41,7 +43,7 @@ export const languageModel = once(async (): Promise<LanguageModel> => {
   const sentences = await toSentences(examples.map(({ words }) => words));
   const classify = trainClassifier(examples.map(({ label }, at) => ({ ...sentences[at], label })));
   return {
-    knows: (word) => counts.has(word),
+    knows: (word) => known.has(word),
     respell: (word) => (word.length > 3 && isWord(word) ? word : mend(word)),
     async intentOf(words) {
       const [sentence] = await toSentences([words]);

@@ -43,13 +43,12 @@ function readNames(
     parts: toWords(alias),
     isWhole: alias === focus.name,
   }));
-  for (const { focus, parts, isWhole } of sortBy(spelled, [
+  for (const { focus, parts } of sortBy(spelled, [
     ({ parts }) => -parts.join(' ').length,
     ({ isWhole }) => -Number(isWhole),
   ])) {
     // A store called "Today" or "24" must not swallow that word.
-    const isDistinct =
-      (isWhole && parts.length > 1) || parts.some((part) => !knows(part) && /\D{2}/.test(part));
+    const isDistinct = parts.length > 1 || parts.some((part) => !knows(part) && /\D{2}/.test(part));
     const phrase = ` ${parts.join(' ')} `;
     if (!isDistinct || !rest.includes(phrase)) continue;
     focuses.push(focus);
@@ -80,15 +79,14 @@ export async function readQuestion(
   const model = await languageModel();
   const names = readNames(model, toWords(text), aliases);
   const strangeName = findStrangeName(model, text, names.rest);
-  const stranger = strangeName
-    ? [{ alias: strangeName, focus: { kind: 'store', id: '', name: strangeName } as const }]
-    : [];
-  const words = readNames(model, names.rest, stranger).rest.map(model.respell);
+  const words = names.rest.map(model.respell);
   const plain = words.join(' ');
 
   const heard = await model.intentOf(words);
-  const base = heard === 'follow_up' ? earlier : undefined;
-  const intent = heard === 'follow_up' ? (earlier?.intent ?? 'unsupported') : heard;
+  // "And riverside?" must not get the last answer again, as if that name had been understood.
+  const isClear = strangeName || words.every((word) => model.knows(word) || /\d/.test(word));
+  const base = heard === 'follow_up' && isClear ? earlier : undefined;
+  const intent = heard === 'follow_up' ? (base?.intent ?? 'unsupported') : heard;
   const view = {
     today,
     ahead: intent === 'remaining_visits' && !/\b(did|was|were|miss(ed)?)\b/.test(plain),
