@@ -36,6 +36,7 @@ const TASK_TARGETS = {
 } as const;
 const IN_FIELD = { inField: true };
 
+const today = () => format(new Date(), 'yyyy-MM-dd');
 const newTask = () => ({ type: 'audit', targetId: null, required: true });
 const hasStarted = (visit?: VisitRecord) =>
   visit?.status === 'in_progress' || visit?.status === 'completed';
@@ -110,10 +111,7 @@ function VisitFields() {
 const CancelVisitButton = () => !hasStarted(useRecordContext<VisitRecord>()) && <ArchiveButton />;
 
 const VisitCreate = () => (
-  <CreatePage
-    schema={visitInputSchema}
-    defaultValues={{ date: format(new Date(), 'yyyy-MM-dd'), tasks: [newTask()] }}
-  >
+  <CreatePage schema={visitInputSchema} defaultValues={{ date: today(), tasks: [newTask()] }}>
     <VisitFields />
   </CreatePage>
 );
@@ -121,12 +119,14 @@ const VisitCreate = () => (
 export const visitPages = {
   list: (
     <RecordList
-      sort={{ field: 'date', order: 'DESC' }}
+      sort={{ field: 'date', order: 'ASC' }}
+      usualFilter={{ from: today() }}
       filters={[pickerFilter('userId', 'users', 'User'), ...dayFilters]}
     >
       <RecordTable>
         <DataTable.Col<VisitRecord>
           source="date"
+          sx={{ whiteSpace: 'nowrap' }}
           render={({ date }) => format(parseISO(date), 'EEE d MMM yyyy')}
         />
         <NameColumn source="userId" reference="users" label="User" />

@@ -100,7 +100,7 @@ export function CreatePage({
   ...form
 }: RecordFormProps & { goTo?: 'list' | 'edit' }) {
   return (
-    <CreateBase mutationOptions={{ onSuccess: useAfterSave(goTo) }}>
+    <CreateBase key={useSection().name} mutationOptions={{ onSuccess: useAfterSave(goTo) }}>
       <Fields {...form} />
     </CreateBase>
   );
@@ -109,6 +109,7 @@ export function CreatePage({
 export function EditPage(form: RecordFormProps) {
   return (
     <EditBase
+      key={useSection().name}
       mutationMode="pessimistic"
       mutationOptions={{ onSuccess: useAfterSave('list') }}
       loading={<Loading />}

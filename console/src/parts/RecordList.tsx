@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   BooleanInput,
   DataTable,
+  EditButton,
   FilterForm,
   ListBase,
   Pagination,
@@ -43,7 +44,20 @@ function StartButtons() {
   );
 }
 
-function Results({ children }: { children: ReactNode }) {
+function Total() {
+  const { noun, title } = useSection();
+  const { total } = useListContext();
+  return (
+    <Typography variant="overline" sx={{ mr: 'auto' }}>
+      {total !== undefined && `${total.toLocaleString('en')} ${total === 1 ? noun : title}`}
+    </Typography>
+  );
+}
+
+function Results({
+  usualFilter = {},
+  children,
+}: Pick<RecordListProps, 'usualFilter' | 'children'>) {
   const { title, Icon, hint } = useSection();
   const { total, error, filterValues, refetch } = useListContext();
   if (error)
@@ -59,7 +73,9 @@ function Results({ children }: { children: ReactNode }) {
         <Pagination rowsPerPageOptions={[25, 50, 100]} />
       </>
     );
-  const filtered = Object.values(filterValues).some(Boolean);
+  const filtered = Object.entries(filterValues).some(
+    ([name, value]) => value && value !== usualFilter[name],
+  );
   return (
     <Stack
       component={Card}
@@ -80,12 +96,15 @@ interface RecordListProps {
   filters?: ReactElement[];
   actions?: ReactNode;
   sort?: SortPayload;
+  /** The filter that the list starts with. */
+  usualFilter?: Record<string, string>;
   children: ReactNode;
 }
 
 export function RecordList({
   filters = [],
   actions,
+  usualFilter,
   sort = { field: 'name', order: 'ASC' },
   children,
 }: RecordListProps) {
@@ -111,27 +130,33 @@ export function RecordList({
       : []),
   ];
   return (
-    <ListBase sort={sort} perPage={25}>
+    // Without the key, the last section's rows would stand in while these load.
+    <ListBase key={name} sort={sort} perPage={25} filterDefaultValues={usualFilter}>
       <Title title={title} preferenceKey={false} />
-      <Stack
-        direction="row"
-        sx={{ mb: 2, gap: 1, alignItems: 'flex-end', flexWrap: 'wrap-reverse' }}
-      >
-        <FilterForm filters={allFilters} />
-        <Stack direction="row" sx={{ ml: 'auto', gap: 1, flexWrap: 'wrap' }}>
-          {actions}
-          <StartButtons />
-        </Stack>
+      <Stack direction="row" sx={{ gap: 1, alignItems: 'center', flexWrap: 'wrap' }}>
+        <Total />
+        {actions}
+        <StartButtons />
       </Stack>
-      <Results>{children}</Results>
+      <FilterForm filters={allFilters} />
+      <Results usualFilter={usualFilter}>{children}</Results>
     </ListBase>
   );
 }
 
-export const RecordTable = ({ children }: { children: ReactNode }) => (
-  <Card sx={{ overflowX: 'auto' }}>
-    <DataTable bulkActionButtons={false} size="medium">
-      {children}
-    </DataTable>
-  </Card>
-);
+export function RecordTable({ children }: { children: ReactNode }) {
+  const { hasEdit } = useResourceDefinition();
+  return (
+    <Card sx={{ overflowX: 'auto' }}>
+      <DataTable bulkActionButtons={false} size="medium">
+        {children}
+        {/* A click on the row does the same, but a keyboard needs the link. */}
+        {hasEdit && (
+          <DataTable.Col align="right" cellSx={() => ({ py: 0 })}>
+            <EditButton icon={<></>} />
+          </DataTable.Col>
+        )}
+      </DataTable>
+    </Card>
+  );
+}

@@ -27,6 +27,11 @@ export const NameColumn = ({
   label: string;
 }) => (
   <DataTable.Col label={label}>
-    <ReferenceField source={source} reference={reference} link={false} />
+    <ReferenceField
+      source={source}
+      reference={reference}
+      link={false}
+      render={({ referenceRecord }) => referenceRecord?.name}
+    />
   </DataTable.Col>
 );

@@ -78,9 +78,9 @@ function buildTheme(mode: keyof typeof PALETTE): RaThemeOptions {
         styleOverrides: {
           root: {
             borderColor: colors.border,
-            fontVariantNumeric: 'tabular-nums',
-            overflowWrap: 'break-word',
           },
+          sizeMedium: { padding: '14px 12px', '&:first-of-type': { paddingLeft: 20 } },
+          alignRight: { fontVariantNumeric: 'tabular-nums' },
           head: { ...label, background: colors.card, whiteSpace: 'nowrap' },
         },
       },
@@ -104,13 +104,26 @@ function buildTheme(mode: keyof typeof PALETTE): RaThemeOptions {
         styleOverrides: {
           root: {
             minHeight: 0,
-            padding: 0,
+            padding: '8px 0 12px',
+            gap: '4px 8px',
             alignItems: 'center',
+            '& .MuiFormControl-root': { marginTop: 4, marginBottom: 4 },
+            '& .RaFilterFormInput-spacer': { display: 'none' },
+            '& .MuiFormControlLabel-root': { margin: 0 },
+            '& .filter-field': { maxWidth: 200 },
             '& .MuiFormHelperText-root': { display: 'none' },
           },
         },
       },
-      RaSimpleFormIterator: { defaultProps: { fullWidth: true } },
+      RaSimpleFormIterator: {
+        defaultProps: { fullWidth: true },
+        styleOverrides: {
+          root: {
+            '& .RaSimpleFormIterator-line': { border: 0, paddingTop: 4 },
+            '& .RaSimpleFormIterator-action': { visibility: 'visible', margin: '12px 0 0 8px' },
+          },
+        },
+      },
     },
   };
 }

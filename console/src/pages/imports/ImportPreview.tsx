@@ -11,6 +11,7 @@ import {
   Typography,
 } from '@mui/material';
 import { countOf, type ImportReport } from '@shelf-audit/core';
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Panel } from '../../parts/Panel';
 import { Tag } from '../../parts/Tag';
@@ -55,22 +56,28 @@ function Listing({
   );
 }
 
-const Problems = ({ report: { problems, problemCount } }: { report: ImportReport }) => (
-  <Panel
-    title={`${countOf(problemCount, 'problem')} to fix`}
-    hint="Nothing was imported. Fix the file and choose it again."
-  >
-    {problems[0].row === null ? (
-      <Alert severity="error">{problems[0].message}</Alert>
-    ) : (
-      <Listing
-        headers={['Row', 'Column', 'Problem']}
-        rows={problems.map(({ row, column, message }) => [row, column, message])}
-        total={problemCount}
-      />
-    )}
-  </Panel>
-);
+function Problems({ report: { problems, problemCount } }: { report: ImportReport }) {
+  const [ofFile, ofCells] = partition(problems, (problem) => problem.row === null);
+  return (
+    <Panel
+      title={`${countOf(problemCount, 'problem')} to fix`}
+      hint="Nothing was imported. Fix the file and choose it again."
+    >
+      {ofFile.map(({ message }) => (
+        <Alert key={message} severity="error">
+          {message}
+        </Alert>
+      ))}
+      {ofCells.length > 0 && (
+        <Listing
+          headers={['Row', 'Column', 'Problem']}
+          rows={ofCells.map(({ row, column, message }) => [row, column, message])}
+          total={problemCount - ofFile.length}
+        />
+      )}
+    </Panel>
+  );
+}
 
 /** What a file would change, or has changed. `children` is the next step. */
 export function ImportPreview({ report, children }: { report: ImportReport; children: ReactNode }) {

@@ -85,7 +85,7 @@ export function StoresInput() {
         loading={addAll.isPending}
         onClick={() => addAll.mutate()}
       >
-        Add {countOf(matches.total ?? 0, q ? 'matching store' : 'store')}
+        {q ? `Add the ${countOf(matches.total ?? 0, 'store')} found` : 'Add all stores'}
       </Button>
     </Stack>
   );
