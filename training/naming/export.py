@@ -28,10 +28,10 @@ class Compare(nn.Module):
         self.comparer = model.comparer
 
     def forward(self, facings: Tensor, references: Tensor, likeness: Tensor) -> Tensor:
-        log_odds: Tensor = self.comparer(
+        measures: Tensor = self.comparer(
             facings.float() / GRID_SCALE, references.float() / GRID_SCALE, likeness
         )
-        return log_odds
+        return measures
 
 
 def write(module: nn.Module, inputs: dict[str, Tensor], outputs: list[str], file: Path) -> None:
@@ -52,7 +52,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("models", type=Path, help="the engine's models folder")
-    parser.add_argument("--side", type=int, default=160, help="picture size, a multiple of 32")
+    parser.add_argument("--side", type=int, default=192, help="picture size, a multiple of 32")
     options = parser.parse_args()
     model = Namer().eval()
     model.load_state_dict(torch.load(options.checkpoint))
@@ -65,7 +65,7 @@ def main() -> None:
         options.models / "naming-describe.onnx",
     )
     pairs = {"facings": grids, "references": grids.flip(0), "likeness": torch.zeros(2)}
-    write(Compare(model), pairs, ["logOdds"], options.models / "naming-compare.onnx")
+    write(Compare(model), pairs, ["measures"], options.models / "naming-compare.onnx")
 
 
 if __name__ == "__main__":

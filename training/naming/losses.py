@@ -32,16 +32,17 @@ def losses(model: Namer, batch: Batch) -> dict[str, Tensor]:
     relatives = [own - own % FAMILY + (own + step) % FAMILY for step in range(FAMILY)]
     candidates = torch.cat([*relatives, rival])
     asking = own.repeat(FAMILY + 1)
-    log_odds = model.comparer(
+    measures = model.comparer(
         facings.repeat(FAMILY + 1, 1, 1, 1),
         references[candidates],
         likeness.detach()[asking, candidates],
     )
+    log_odds = measures[:, 0]
     same = (candidates == asking).float()
     return {
         "embedding": (F.cross_entropy(likeness * 14, own) + F.cross_entropy(likeness.T * 14, own))
         / 4,
         "detail": 0.5 * detail_loss(facings, references, references[rival], batch.shows),
-        "verify": 4 * F.binary_cross_entropy_with_logits(log_odds, same * 0.99 + 0.003),
+        "verify": 4 * F.binary_cross_entropy_with_logits(log_odds, same * 0.998 + 0.0005),
         "rank": 2 * F.cross_entropy(log_odds.view(-1, count).T, torch.zeros_like(own)),
     }

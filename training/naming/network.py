@@ -110,7 +110,12 @@ def hue_evidence(colour: Tensor, twin: Tensor) -> Tensor:
 
 
 class Comparer(nn.Module):
-    """Lays a facing over a reference, and gives the log-odds that they are one product."""
+    """Lays a facing over a reference, and measures how well they agree.
+
+    The columns of the result are the log-odds that they are one product, the mean similarity of
+    the best local matches, and the logarithm of how much more of the reference's width than of
+    its height the facing spans.
+    """
 
     def __init__(self) -> None:
         super().__init__()
@@ -120,6 +125,8 @@ class Comparer(nn.Module):
             conv(48, 48),
             conv(48, 48, 3, 48),
         )
+        self.overview = nn.Conv2d(48, 48, 1)
+        self.reconsider = nn.Sequential(conv(48, 96), conv(96, 96, 3, 96), nn.Conv2d(96, 48, 1))
         self.weigh = nn.Conv2d(48, 1, 1)
         self.decide = nn.Sequential(nn.Linear(3 * 48 + 1, 64), nn.ReLU(), nn.Linear(64, 1))
 
@@ -166,11 +173,18 @@ class Comparer(nn.Module):
         seen = self.inspect(
             evidence.reshape(-1, side // 2, side // 2, evidence.shape[2]).permute(0, 3, 1, 2)
         )
+        seen = seen + self.reconsider(seen + self.overview(seen.mean((2, 3), keepdim=True)))
         attention = torch.softmax(self.weigh(seen).flatten(2), 2)
         seen = seen.flatten(2)
         summary = [seen.mean(2), seen.amax(2), (seen * attention).sum(2), likeness[:, None] * 4]
-        log_odds: Tensor = self.decide(torch.cat(summary, 1))[:, 0]
-        return log_odds
+        central = (1.05 - here.square()).prod(2, keepdim=True)
+        span = ((placed * here).mean(1) / here.square().mean(1)).clamp(min=0.1).log()
+        measures = [
+            self.decide(torch.cat(summary, 1)),
+            (best * central).sum(1) / central.sum(1),
+            span[:, :1] - span[:, 1:],
+        ]
+        return torch.cat(measures, 1)
 
 
 class Namer(nn.Module):

@@ -52,7 +52,7 @@ def whiten(rgb: Array) -> Array:
     """Brightens a dull snapshot, and takes out some of its colour cast."""
     white = np.percentile(rgb[::3, ::3], 99, axis=(0, 1))
     white = np.maximum(white, max(white.max() * 0.8, 110))
-    return np.clip(rgb * (np.maximum(white, 243) / white), 0, 255).astype(np.uint8)
+    return np.asarray(np.clip(rgb * (np.maximum(white, 243) / white), 0, 255), np.uint8)
 
 
 def square(pixels: Array, source: str, in_store: bool = False) -> Picture:

@@ -11,7 +11,7 @@ import numpy as np
 
 from common.pictures import Array, Rng, read_picture, resize
 from common.shelves import read_shelves
-from naming.products import SIDE, Product, load_products
+from naming.products import SIDE, Picture, Product, load_products
 from naming.views import grade, pack_shot, shelf_crop
 
 Photo = tuple[Array, list[dict[str, Any]]]
@@ -125,20 +125,22 @@ def main() -> None:
         [p for p in held_out if p.kind == kind] for kind in ("carton", "pack", "shelved")
     )
 
-    def reference(product: Product) -> Array:
-        front = product.pictures[0]
-        if not front.in_store:
-            return unsquash(front.pixels, front.aspect)
-        # A neighbour from the same photo would be too easy, so it is restaged and regraded.
+    def as_taken(front: Picture) -> Array:
+        return unsquash(front.pixels, front.aspect)
+
+    def restaged(front: Picture) -> Array:
+        """A shelf crop made to differ from its neighbours as a pack shot would."""
         staged = pack_shot(rng, front.pixels, front.pixels, SIDE).picture
         return unsquash(grade(rng, staged, 0.7), front.aspect * rng.lognormal(0, 0.08))
 
-    for name, products, photos in (
-        ("cartons", cartons, carton_rows(rng, cartons)),
-        ("packs", packs, pack_rows(rng, packs)),
-        ("shelves", shelved, shelf_photos(options.data / "shelves.json", shelved)),
+    shelves = shelf_photos(options.data / "shelves.json", shelved)
+    for name, products, photos, reference in (
+        ("cartons", cartons, carton_rows(rng, cartons), as_taken),
+        ("packs", packs, pack_rows(rng, packs), as_taken),
+        ("shelves", shelved, shelves, restaged),
+        ("corrections", shelved, shelves, as_taken),
     ):
-        references = {product.name: reference(product) for product in products}
+        references = {product.name: reference(product.pictures[0]) for product in products}
         write_set(options.work / "validation" / name, references, photos)
 
 

@@ -9,7 +9,7 @@ from common.pictures import Array, Rng, pick
 from naming.products import SIDE
 
 FONTS = [cv2.FONT_HERSHEY_SIMPLEX, cv2.FONT_HERSHEY_DUPLEX, cv2.FONT_HERSHEY_TRIPLEX]
-ALPHABETS = [string.ascii_uppercase, string.ascii_lowercase]
+ALPHABETS = [list(string.ascii_uppercase), list(string.ascii_lowercase)]
 Region = tuple[slice, slice]
 
 
@@ -27,7 +27,7 @@ def ink(rng: Rng) -> tuple[int, ...]:
 
 
 def write_word(rng: Rng, area: Array, colour: tuple[int, ...]) -> None:
-    word = "".join(rng.choice(list(pick(rng, ALPHABETS)), rng.integers(3, 10)))
+    word = "".join(rng.choice(pick(rng, ALPHABETS), rng.integers(3, 10)))
     font, weight = pick(rng, FONTS), pick(rng, [1, 2, 3])
     (width, height), descent = cv2.getTextSize(word, font, 1, weight)
     mask = np.zeros((height + descent + 6, width + 12), np.uint8)
@@ -58,6 +58,9 @@ def recolour(rng: Rng, area: Array) -> None:
     old = max(
         inks, key=lambda one: (np.ptp(one) + 25) * (np.abs(samples - one).sum(1) < 90).mean() ** 0.5
     )
+    if rng.random() < 0.2:
+        # The ink that stands out most is the lettering's.
+        old = samples[np.argsort(np.abs(samples - np.median(samples, 0)).sum(1))[-len(samples) // 16]]
     distance = cv2.transform(cv2.absdiff(area, np.full_like(area, old)), np.full((1, 3), 1 / 3))
     cover = np.clip(1.7 - distance.astype(np.float32) / 32, 0, 1)
     area[:] = np.clip(area + cover[..., None] * (other_ink(rng, old) - old), 0, 255)
@@ -72,7 +75,7 @@ def paste(rng: Rng, area: Array, donor: Array) -> None:
 
 
 def siblings(rng: Rng, art: Array, donors: list[Array]) -> list[Array]:
-    """A product of one range per donor. All are edited, so that the edit's traces give nothing away."""
+    """A product of one range per donor. All are edited, so that traces of editing tell nothing."""
     kinds = list(
         rng.choice(
             ["ink", "ink", "band", "label", "word", "picture"], pick(rng, [1, 1, 1, 2, 3]), False

@@ -92,6 +92,9 @@ def pack_shot(rng: Rng, art: Array, donor: Array, side: int) -> View:
             picture == 255, picture, cv2.convertScaleAbs(picture, alpha=rng.uniform(0.7, 1))
         )
     points = project(rng, corners, 0.025)
+    if rng.random() < 0.3:
+        # A rendered pack shot seldom has the real pack's proportions.
+        points += np.clip(1 - points**2, 0, 1) * rng.normal(0, 0.13, 2).astype(np.float32)
     front = sample(art, points, side)
     lay(picture, front)
     picture = grade(rng, picture, 0.5)
@@ -144,6 +147,9 @@ def shelf_light(rng: Rng, picture: Array) -> Array:
     if rng.random() < 0.4:
         glint = smooth_noise(rng, MESH, MESH, pick(rng, [2, 3, 6, 12])) - rng.uniform(0.5, 1.5)
         veil = np.minimum(veil + np.maximum(glint, 0) * rng.uniform(0.3, 1), 0.88)
+    if rng.random() < 0.08:
+        lamp = np.exp(-(((mesh()[..., 1] - rng.uniform(-1, 1)) / rng.uniform(0.08, 0.3)) ** 2))
+        veil = np.maximum(veil, np.minimum(lamp * 1.3, 1))
     gain, veil = (
         cv2.cvtColor(cv2.resize(f, (side, side)), cv2.COLOR_GRAY2RGB)
         for f in (gain * (1 - veil), veil * 255)
@@ -169,8 +175,8 @@ def shelf_crop(rng: Rng, art: Array, donor: Array, side: int) -> View:
         intruder = sample(donor, mesh() + np.array([across, down], np.float32), side)
         lay(picture, intruder)
         visible[intruder[..., 3] > 200] = 0
-    if rng.random() < 0.6:
-        picture = soften(rng, picture, 0.22)
+    if rng.random() < 0.45:
+        picture = soften(rng, picture, 0.25)
     return finish(shelf_light(rng, picture), points, visible)
 
 

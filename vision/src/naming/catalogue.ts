@@ -33,8 +33,8 @@ export type CatalogueLoader = (
 /** Raise it when `preparePackShot` or the layout of an entry changes. */
 const ENTRY_FORMAT = 1;
 const HEADER_BYTES = (EMBEDDING_LENGTH + 1) * Float32Array.BYTES_PER_ELEMENT;
-/** About 420 MB. */
-const PACKS_IN_MEMORY = 20_000;
+/** About 480 MB. */
+const PACKS_IN_MEMORY = 16_000;
 
 const encode = ({ embedding, aspect, grid }: Pack): Buffer =>
   Buffer.concat([Buffer.from(Float32Array.of(aspect, ...embedding).buffer), Buffer.from(grid)]);

@@ -8,7 +8,8 @@ import { candidatesOf } from './signals';
 const match = (skuId: string, logOdds: number, stretch = 0): Match => ({
   skuId,
   logOdds,
-  likeness: 0.7,
+  reverseLogOdds: logOdds,
+  detail: 0.8,
   stretch,
 });
 
@@ -55,7 +56,8 @@ it('gives at most three guesses, best first, whose chances fit in one', () => {
     fc.record({
       skuId: fc.constantFrom(...'abcdef'),
       logOdds: number(-30, 30),
-      likeness: number(-1, 1),
+      reverseLogOdds: number(-30, 30),
+      detail: number(-1, 1),
       stretch: number(-5, 5),
     }),
     { minLength: 1, selector: ({ skuId }) => skuId },

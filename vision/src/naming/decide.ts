@@ -9,7 +9,7 @@ export type LeaderSignals = Signals & { margin: number; bias: number };
 
 export interface Weights {
   /** Which of the candidates it is, if it is any. */
-  choice: Signals;
+  choice: Omit<Signals, 'closerToPeer'>;
   /** Whether it is in the catalogue at all, going by the leading candidate. */
   known: LeaderSignals;
 }
@@ -21,12 +21,12 @@ const LEAST_CHOICE = 0.34;
 const DOUBTFUL = { from: 0.15, to: 0.7 };
 
 export const weigh = <Name extends string>(
-  signals: Record<Name, number>,
+  signals: Record<NoInfer<Name>, number>,
   weights: Record<Name, number>,
 ) => sumBy(Object.keys(weights) as Name[], (name) => signals[name] * weights[name]);
 
 /** Orders a facing's candidates, of which there is at least one, and shares the odds among them. */
-export function rank(candidates: Candidate[], choice: Signals) {
+export function rank(candidates: Candidate[], choice: Weights['choice']) {
   const weighed = candidates.map((one) => ({ ...one, merit: weigh(one.signals, choice) }));
   const ranked = sortBy(weighed, [({ merit }) => -merit]);
   const odds = (merit: number) => Math.exp(merit - ranked[0].merit);

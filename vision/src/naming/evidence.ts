@@ -1,14 +1,17 @@
-import { sortBy, uniq, uniqBy } from 'es-toolkit';
-import type { Catalogue, Pack } from './catalogue';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Catalogue } from './catalogue';
 import type { Place, SeenFacing } from './facings';
-import { likeness, type Look, type Networks } from './networks';
+import { likeness, type Comparison, type Look, type Networks } from './networks';
 
 /** How a facing compares with the reference of one SKU that fits it best. */
 export interface Match {
   skuId: string;
+  /** The facing laid over the reference. */
   logOdds: number;
-  likeness: number;
-  /** The logarithm of the facing's aspect over the reference's. */
+  /** The reference laid over the facing, which shows what the facing lacks. */
+  reverseLogOdds: number;
+  detail: number;
+  /** The logarithm of how much wider the artwork would have to be drawn to fit. */
   stretch: number;
 }
 
@@ -25,13 +28,17 @@ export interface Evidence {
   peers: Peer[];
 }
 
-const REFERENCES_COMPARED = 8;
-const PEERS_COMPARED = 3;
+const REFERENCES_COMPARED = 10;
+const LEAST_COMPARED = 4;
 /** A reference this much less alike than the nearest is not worth comparing. */
 const OUT_OF_THE_RUNNING = 0.35;
+const SKUS_KEPT = 4;
+/** A match this far behind the best in log-odds cannot win, so it gets no second look. */
+const HOPELESS = 4;
+const PEERS_COMPARED = 3;
 const LEAST_PEER_LIKENESS = 0.5;
 
-export const strength = (match: Match): number => match.logOdds + 5 * match.likeness;
+const strength = ({ logOdds, detail }: Comparison) => logOdds + 12 * detail;
 
 /** The `count` looks most like this one, nearest first. */
 function nearest(look: Look, others: Look[], count: number) {
@@ -45,47 +52,55 @@ function nearest(look: Look, others: Look[], count: number) {
   return found;
 }
 
-async function matchesOf(networks: Networks, facing: Pack, { references }: Catalogue) {
-  const shortlist = nearest(facing, references, REFERENCES_COMPARED).filter(
-    (one, rank, [first]) => rank < 3 || one.likeness > first.likeness - OUT_OF_THE_RUNNING,
-  );
-  const logOdds = await networks.compare(shortlist.map(({ index }) => [facing, references[index]]));
-  const matches = shortlist.map(({ index, likeness }, rank) => ({
-    skuId: references[index].skuId,
-    logOdds: logOdds[rank],
-    likeness,
-    stretch: Math.log(facing.aspect / references[index].aspect),
+async function matchesOf(
+  networks: Networks,
+  facing: SeenFacing,
+  { references }: Catalogue,
+): Promise<Match[]> {
+  const shortlist = nearest(facing, references, REFERENCES_COMPARED)
+    .filter(
+      (one, rank, [first]) =>
+        rank < LEAST_COMPARED || one.likeness > first.likeness - OUT_OF_THE_RUNNING,
+    )
+    .map(({ index }) => references[index]);
+  const comparisons = await networks.compare(shortlist.map((reference) => [facing, reference]));
+  const compared = comparisons.map((comparison, i) => ({ ...comparison, reference: shortlist[i] }));
+  const ranked = sortBy(compared, [(one) => -strength(one)]);
+  const kept = uniqBy(ranked, ({ reference }) => reference.skuId).slice(0, SKUS_KEPT);
+
+  const contenders = kept.filter((one) => strength(one) > strength(kept[0]) - HOPELESS);
+  const reverse = await networks.compare(contenders.map(({ reference }) => [reference, facing]));
+  return kept.map(({ reference, span, ...comparison }, rank) => ({
+    ...comparison,
+    skuId: reference.skuId,
+    reverseLogOdds: (reverse[rank] ?? comparison).logOdds,
+    stretch: Math.log(facing.aspect / reference.aspect) - span,
   }));
-  return uniqBy(sortBy(matches, [(match) => -strength(match)]), (match) => match.skuId);
 }
 
-/** For each SKU that some facing takes for its own, the facing that matches it best. */
-export function champions(matches: Match[][]): Map<string, number> {
-  const claims = matches.flatMap(([first], index) => (first ? [{ first, index }] : []));
-  const weakestFirst = sortBy(claims, [({ first }) => strength(first)]);
-  return new Map(weakestFirst.map(({ first, index }) => [first.skuId, index]));
+async function peersOf(
+  networks: Networks,
+  facing: SeenFacing,
+  facings: SeenFacing[],
+): Promise<Peer[]> {
+  const alike = nearest(facing, facings, PEERS_COMPARED).filter(
+    (other) => other.likeness > LEAST_PEER_LIKENESS,
+  );
+  const comparisons = await networks.compare(alike.map(({ index }) => [facing, facings[index]]));
+  return alike.map(({ index }, rank) => ({ index, logOdds: comparisons[rank].logOdds }));
 }
 
-/** Compares each facing with its nearest references, and with the facings that can speak for it. */
+/** Compares each facing with its nearest references, and with the facings most like it. */
 export async function gatherEvidence(
   networks: Networks,
   facings: SeenFacing[],
   catalogue: Catalogue,
 ): Promise<Evidence[]> {
-  const matches: Match[][] = [];
-  for (const facing of facings) matches.push(await matchesOf(networks, facing, catalogue));
-  const championOf = champions(matches);
-
   const evidence: Evidence[] = [];
-  for (const [own, facing] of facings.entries()) {
-    const alike = nearest(facing, facings, PEERS_COMPARED)
-      .filter((other) => other.likeness > LEAST_PEER_LIKENESS)
-      .map((other) => other.index);
-    const leaders = matches[own].slice(0, 2).map(({ skuId }) => championOf.get(skuId) ?? own);
-    const others = uniq([...alike, ...leaders]).filter((index) => index !== own);
-    const logOdds = await networks.compare(others.map((index) => [facing, facings[index]]));
-    const peers = others.map((index, rank) => ({ index, logOdds: logOdds[rank] }));
-    evidence.push({ place: facing.place, matches: matches[own], peers });
+  for (const facing of facings) {
+    const matches = await matchesOf(networks, facing, catalogue);
+    const peers = matches.length > 0 ? await peersOf(networks, facing, facings) : [];
+    evidence.push({ place: facing.place, matches, peers });
   }
   return evidence;
 }

@@ -3,7 +3,7 @@ import type { Sharp } from 'sharp';
 import { loadModel, modelVersion, Tensor } from '../runtime';
 
 /** Every picture is squashed to a square of this many pixels. */
-const PICTURE_SIDE = 160;
+const PICTURE_SIDE = 192;
 const GRID_SHAPE = [PICTURE_SIDE / 8, PICTURE_SIDE / 8, 51];
 export const GRID_BYTES = GRID_SHAPE.reduce((a, b) => a * b);
 export const EMBEDDING_LENGTH = 128;
@@ -17,13 +17,22 @@ export interface Look {
   grid: Int8Array;
 }
 
+export interface Comparison {
+  /** That the two pictures show one product. */
+  logOdds: number;
+  /** The mean similarity of the best local matches. */
+  detail: number;
+  /** The logarithm of how much more of the second's width than of its height the first spans. */
+  span: number;
+}
+
 export interface Networks {
   /** Changes whenever stored looks stop being comparable with new ones. */
   version: string;
   /** Takes what `squash` makes of RGB pictures. */
   describe(pictures: Uint8Array[]): Promise<Look[]>;
-  /** The log-odds that each facing is the product in its reference. */
-  compare(pairs: [facing: Look, reference: Look][]): Promise<number[]>;
+  /** Lays the first of each pair over the second. */
+  compare(pairs: [Look, Look][]): Promise<Comparison[]>;
 }
 
 export const squash = (image: Sharp): Promise<Buffer> =>
@@ -64,13 +73,14 @@ export async function loadNetworks(threads?: number): Promise<Networks> {
     }));
   }
 
-  async function compareBatch(pairs: [Look, Look][]): Promise<number[]> {
-    const { logOdds } = await comparer.run({
+  async function compareBatch(pairs: [Look, Look][]): Promise<Comparison[]> {
+    const { measures } = await comparer.run({
       facings: stackGrids(pairs.map(([facing]) => facing)),
       references: stackGrids(pairs.map(([, reference]) => reference)),
       likeness: new Tensor(Float32Array.from(pairs, (pair) => likeness(...pair))),
     });
-    return [...(logOdds.data as Float32Array)];
+    const rows = chunk([...(measures.data as Float32Array)], measures.dims[1]);
+    return rows.map(([logOdds, detail, span]) => ({ logOdds, detail, span }));
   }
 
   return {

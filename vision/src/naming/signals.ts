@@ -1,20 +1,19 @@
 import { bottom, right } from '@shelf-audit/core';
-import { sumBy } from 'es-toolkit';
-import { champions, strength, type Evidence, type Match, type Peer } from './evidence';
+import { clamp, sumBy } from 'es-toolkit';
+import type { Evidence, Match, Peer } from './evidence';
 import type { Place } from './facings';
 
 /** What speaks for or against one SKU for one facing. */
 export interface Signals {
   logOdds: number;
-  likeness: number;
-  /** How far the facing's shape is from the reference's. */
+  reverseLogOdds: number;
+  detail: number;
+  /** How far the facing's proportions are from the reference's. */
   misshape: number;
   /** How much better, or worse, facings of the same product match this SKU. */
-  peerLogOdds: number;
-  peerLikeness: number;
-  peerMisshape: number;
-  /** How much better this SKU is matched by a facing of another product. */
-  outshone: number;
+  peerPull: number;
+  /** How much more the facing resembles another facing than this SKU's picture. */
+  closerToPeer: number;
 }
 
 export interface Candidate {
@@ -24,10 +23,11 @@ export interface Candidate {
 
 /** Beyond this a pack is cut off or turned, and its shape says no more. */
 const WORST_MISSHAPE = 0.6;
+const NO_PEER = -3;
 
 export const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 
-const misshape = ({ stretch }: Match) => Math.min(Math.abs(stretch), WORST_MISSHAPE);
+const bothWays = ({ logOdds, reverseLogOdds }: Match) => (logOdds + reverseLogOdds) / 2;
 
 function touches(a: Place, b: Place): boolean {
   const across = Math.max(a.x, b.x) - Math.min(right(a), right(b));
@@ -43,34 +43,28 @@ function kinship(a: Place, b: Place, { logOdds }: Peer): number {
 }
 
 export function candidatesOf(evidence: Evidence[]): Candidate[][] {
-  const championOf = champions(evidence.map(({ matches }) => matches));
-
   return evidence.map(({ place, matches, peers }) => {
     const kin = peers.map((peer) => ({
-      index: peer.index,
       matches: evidence[peer.index].matches,
       weight: kinship(place, evidence[peer.index].place, peer),
     }));
     const votes = 1 + sumBy(kin, ({ weight }) => weight);
+    const closestPeer = Math.max(NO_PEER, ...peers.map(({ logOdds }) => logOdds));
 
     return matches.map((match) => {
-      const { skuId, logOdds, likeness } = match;
+      const { skuId, stretch, ...own } = match;
       // A SKU that missed a peer's shortlist fits it no better than the last one on it.
       const theirs = (others: Match[]) =>
         others.find((other) => other.skuId === skuId) ?? others[others.length - 1];
-      const pull = (measure: (one: Match) => number) =>
-        sumBy(kin, (peer) => peer.weight * (measure(theirs(peer.matches)) - measure(match))) /
-        votes;
-      const champion = kin.find(({ index }) => index === championOf.get(skuId));
-      const lead = champion ? Math.max(0, strength(champion.matches[0]) - strength(match)) : 0;
+      const pull = sumBy(
+        kin,
+        (peer) => peer.weight * (bothWays(theirs(peer.matches)) - bothWays(match)),
+      );
       const signals = {
-        logOdds,
-        likeness,
-        misshape: misshape(match),
-        peerLogOdds: pull((one) => one.logOdds),
-        peerLikeness: pull((one) => one.likeness),
-        peerMisshape: pull(misshape),
-        outshone: Math.min(lead, 3) * (1 - (champion?.weight ?? 0)),
+        ...own,
+        misshape: Math.min(Math.abs(stretch), WORST_MISSHAPE),
+        peerPull: pull / votes,
+        closerToPeer: clamp(closestPeer - match.logOdds, NO_PEER, 6),
       };
       return { skuId, signals };
     });
