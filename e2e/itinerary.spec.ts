@@ -46,7 +46,7 @@ test('a visit is worked and completed after a cold start with no network', async
   await page.getByRole('button', { name: 'Close' }).click();
 
   await photographShelf(page, photo);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Complete visit' }).click();
   await page.getByRole('button', { name: 'Complete and submit' }).click();
   await expect(page.getByTestId('visit')).toContainText('1/1 tasks');
@@ -95,7 +95,7 @@ test('a rejected audit returns to Today with its reason, until it is retaken', a
   await page.getByRole('button', { name: 'Take photo' }).click();
   await expect(page.getByTestId('verdict')).toHaveText('PASS');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('visit')).toBeVisible();
   await expect(page.getByTestId('retake')).toHaveCount(0);
 });
@@ -119,7 +119,7 @@ for (const [timezoneId, offset] of [
       await signIn(page, email);
       await openVisit(page, visit.store.name);
       await expect(page).toHaveURL(new RegExp(visit.id));
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
       await untilCached(page, tomorrow.id);
 
       await context.setOffline(true);

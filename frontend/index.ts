@@ -1,3 +1,3 @@
 // First, so that the sync task is defined when the system starts the app with no screen.
-import '@/domains/outbox';
+import '@/domains/outbox/runtime';
 import 'expo-router/entry';

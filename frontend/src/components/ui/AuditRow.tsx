@@ -84,7 +84,7 @@ export function AuditRow({ audit, forReviewer, onPress }: Props) {
         <FigureStrip
           figures={[
             { label: 'Compliance', value: formatPct(compliancePct, audit.passThreshold) },
-            { label: 'Shelf share', value: formatPct(sosPct) },
+            { label: 'Share of shelf', value: formatPct(sosPct) },
             { label: 'Availability', value: formatPct(osaPct) },
           ]}
         />

@@ -12,7 +12,7 @@ export { Ghost, GhostCards } from './Ghost';
 export { Glyph, GlyphDisc, type GlyphName } from './Glyph';
 export { ListRow } from './ListRow';
 export { Meter } from './Meter';
-export { EmptyNote, FailureNote, OfflineNote, QueryView } from './notes';
+export { EmptyNote, QueryView } from './notes';
 export { NoticeOutlet, notify } from './notify';
 export { goBack, Page, usePagePadding, usePullToRefresh } from './Page';
 export { PagedList } from './PagedList';

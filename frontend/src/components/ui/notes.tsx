@@ -33,7 +33,7 @@ export function EmptyNote({ icon, title, hint, children }: EmptyNoteProps) {
   );
 }
 
-export function OfflineNote() {
+function OfflineNote() {
   return (
     <EmptyNote
       icon="cloud-offline-outline"
@@ -43,7 +43,7 @@ export function OfflineNote() {
   );
 }
 
-export function FailureNote({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+function FailureNote({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { kind, message } = toFailure(error);
   if (kind === 'forbidden')
     return <EmptyNote icon="lock-closed-outline" title="No access" hint={message} />;

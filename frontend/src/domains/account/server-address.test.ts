@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isUnencryptedOverInternet, serverAddressSchema } from './server-address';
 
 test.each([

@@ -29,7 +29,7 @@ export function FilterBar({ filters, onChange }: Props) {
 
   return (
     <>
-      <ChoiceRow label="Filters">
+      <ChoiceRow label="Filters" scroll>
         <Choice
           role="button"
           icon="calendar-outline"

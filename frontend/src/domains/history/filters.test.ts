@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { localDay } from '@/services/dates';
 import { anAuditSummary } from '@/testing/fixtures';
 import { matches, rangePresets, toQuery } from './filters';

@@ -81,7 +81,7 @@ export function TodayScreen() {
         <View style={styles.demo}>
           <Pill label="Demo" tone="accent" />
           <AppText variant="caption" ink="secondary" style={styles.shrink}>
-            These stores and products are made up.
+            Made-up stores and products.
           </AppText>
         </View>
       )}

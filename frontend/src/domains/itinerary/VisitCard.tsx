@@ -1,9 +1,10 @@
 import type { Visit } from '@shelf-audit/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { AppText, Glyph, GlyphDisc, ListRow, Meter, Panel, Pill } from '@/components/ui';
-import { makeStyles, radius, space } from '@/theme';
-import { countDone, taskProgress, VISIT_STATUS_PILLS } from './progress';
+import { AppText, Glyph, GlyphDisc, ListRow, Panel } from '@/components/ui';
+import { makeStyles, radius } from '@/theme';
+import { taskProgress, VISIT_STATUS_PILLS } from './progress';
+import { TaskTally } from './TaskTally';
 
 export function VisitCard({ visit, stop }: { visit: Visit; stop: number }) {
   const styles = useStyles();
@@ -32,13 +33,7 @@ export function VisitCard({ visit, stop }: { visit: Visit; stop: number }) {
         detail={store.chain}
         trailing={<Glyph name="chevron-forward" />}
       />
-      <View style={styles.progress}>
-        <View style={styles.line}>
-          <AppText variant="label">{taskProgress(tasks)}</AppText>
-          <Pill {...status} />
-        </View>
-        <Meter label="Tasks done" value={countDone(tasks)} max={tasks.length} />
-      </View>
+      <TaskTally visit={visit} />
     </Panel>
   );
 }
@@ -51,13 +46,5 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.accentTint,
-  },
-  progress: { gap: space.sm },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
   },
 }));

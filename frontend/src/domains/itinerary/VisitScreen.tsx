@@ -2,7 +2,6 @@ import { countOf, requiredTasksDone, type Visit } from '@shelf-audit/core';
 import { useMutation } from '@tanstack/react-query';
 import { format, parseISO } from 'date-fns';
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
   AppText,
@@ -12,34 +11,18 @@ import {
   goBack,
   IconAction,
   ListRow,
-  Meter,
   notify,
   Page,
   Panel,
-  Pill,
   QueryView,
   SectionLabel,
 } from '@/components/ui';
-import { space } from '@/theme';
 import { queueCompletion, useOutbox, withQueuedWork } from '../outbox';
 import { useVisit } from './hooks';
 import { openAssistant, openCamera } from './links';
-import { countDone, nextAuditTask, taskProgress, VISIT_STATUS_PILLS } from './progress';
+import { nextAuditTask } from './progress';
 import { AuditTaskCard, DatasetTaskCard } from './TaskCards';
-
-function StoreCard({ visit }: { visit: Visit }) {
-  const { store, tasks } = visit;
-  return (
-    <Panel>
-      <ListRow icon="storefront-outline" title={store.name} detail={store.chain} />
-      <View style={styles.line}>
-        <AppText variant="label">{taskProgress(tasks)}</AppText>
-        <Pill {...VISIT_STATUS_PILLS[visit.status]} />
-      </View>
-      <Meter label="Tasks done" value={countDone(tasks)} max={tasks.length} />
-    </Panel>
-  );
-}
+import { TaskTally } from './TaskTally';
 
 function VisitActions({ visit }: { visit: Visit }) {
   const next = nextAuditTask(visit.tasks);
@@ -119,7 +102,14 @@ export function VisitScreen() {
       <QueryView query={{ ...query, data: visit }}>
         {(visit) => (
           <>
-            <StoreCard visit={visit} />
+            <Panel>
+              <ListRow
+                icon="storefront-outline"
+                title={visit.store.name}
+                detail={visit.store.chain}
+              />
+              <TaskTally visit={visit} />
+            </Panel>
             {refusal && (
               <Callout
                 tone="bad"
@@ -153,13 +143,3 @@ export function VisitScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
-});
