@@ -22,6 +22,7 @@ async function readLines(
   worker: Tesseract.Worker,
   picture: Buffer,
   { layout, threshold, minConfidence }: typeof PRINT,
+  turn: Partial<Tesseract.RecognizeOptions>,
 ) {
   await worker.setParameters({
     tessedit_pageseg_mode: layout,
@@ -29,10 +30,10 @@ async function readLines(
     debug_file: '/dev/null',
   });
   const { data } = await withTimeout(
-    () => worker.recognize(picture, {}, { blocks: true }),
+    () => worker.recognize(picture, turn, { blocks: true }),
     TIME_LIMIT_MS,
   );
-  return (data.blocks ?? [])
+  const lines = (data.blocks ?? [])
     .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
     .filter(
       ({ confidence, text }) => confidence >= minConfidence && /[\p{L}\d].*[\p{L}\d]/u.test(text),
@@ -44,6 +45,7 @@ async function readLines(
       w: x1 - x0,
       h: y1 - y0,
     }));
+  return { lines, rotateRadians: data.rotateRadians ?? 0 };
 }
 
 /** A worker lives for one picture: readings are rare, and it holds over 100 MB. */
@@ -56,13 +58,12 @@ async function recognise(picture: Buffer): Promise<string> {
     errorHandler: () => {},
   });
   try {
-    const printed = await readLines(worker, picture, PRINT);
+    const { lines: printed, rotateRadians } = await readLines(worker, picture, PRINT, {
+      rotateAuto: true,
+    });
     // The negative shows up the light lettering that packs are full of.
-    const lettered = await readLines(
-      worker,
-      await sharp(picture).negate().png().toBuffer(),
-      LETTERING,
-    );
+    const negative = await sharp(picture).negate().png().toBuffer();
+    const { lines: lettered } = await readLines(worker, negative, LETTERING, { rotateRadians });
     const missed = lettered.filter((line) =>
       printed.every((other) => overlapArea(line, other) === 0),
     );
