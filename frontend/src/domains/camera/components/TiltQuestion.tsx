@@ -28,11 +28,11 @@ export function TiltQuestion({ store, onConfirm, onCancel }: Props) {
         }
       />
       <View style={styles.actions}>
-        <ActionButton label="Cancel" variant="outline" onPress={onCancel} style={styles.half} />
+        <ActionButton label="Cancel" variant="outline" onPress={onCancel} style={styles.grow} />
         <ActionButton
           label={advice ? 'Take anyway' : 'Take it'}
           onPress={onConfirm}
-          style={styles.half}
+          style={styles.grow}
         />
       </View>
     </Panel>
@@ -41,5 +41,5 @@ export function TiltQuestion({ store, onConfirm, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
+  grow: { flexGrow: 1 },
 });

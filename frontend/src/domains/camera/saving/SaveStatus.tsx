@@ -52,9 +52,9 @@ export function SaveStatus({ saver }: { saver: CaptureSaver }) {
           label="Discard"
           variant="dangerOutline"
           onPress={discard}
-          style={styles.half}
+          style={styles.grow}
         />
-        <ActionButton label="Try again" onPress={retry} style={styles.half} />
+        <ActionButton label="Try again" onPress={retry} style={styles.grow} />
       </View>
     </Panel>
   );
@@ -62,5 +62,5 @@ export function SaveStatus({ saver }: { saver: CaptureSaver }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
+  grow: { flexGrow: 1 },
 });
