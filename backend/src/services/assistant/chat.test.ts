@@ -76,7 +76,7 @@ describe('remaining visits', () => {
     await org.addVisit({ userId: colleague.id, storeId: outside.id });
 
     expect((await ask('visits left today?', org.supervisor)).text).toMatch(
-      /^Your team has 2 visits left/,
+      /^Your team has 2 visits left.*\n• Corner Store \(Test rep\)/,
     );
     expect((await ask('how many visits does the team have left')).text).toMatch(
       /^You have 1 visit left/,

@@ -2,7 +2,7 @@ import { countOf } from '@shelf-audit/core';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { format, parseISO } from 'date-fns';
 import { compact } from 'es-toolkit';
-import { stores, visits } from '../../../db/schema';
+import { stores, users, visits } from '../../../db/schema';
 import { countVisits, visitsIn, type VisitCounts } from '../../dashboard/figures';
 import { visitStatus } from '../../visit-status';
 import { describeFocus, visitsOf, type Focus } from '../focus';
@@ -19,17 +19,25 @@ async function listOpenVisits(
   narrowing?: SQL,
 ): Promise<string[]> {
   const open = await db
-    .select({ date: visits.date, store: stores.name, status: visits.status })
+    .select({
+      date: visits.date,
+      store: stores.name,
+      status: visits.status,
+      userId: users.id,
+      rep: users.name,
+    })
     .from(visits)
     .innerJoin(stores, eq(stores.id, visits.storeId))
+    .innerJoin(users, eq(users.id, visits.userId))
     .where(
       and(visitsIn(user, period), narrowing, inArray(visitStatus(), ['planned', 'in_progress'])),
     )
     .orderBy(visits.date, visits.order, stores.name)
     .limit(LISTED);
-  return open.map(({ date, store, status }) => {
+  return open.map(({ date, store, status, userId, rep }) => {
     const day = period.from === period.to ? '' : `${format(parseISO(date), 'EEE d MMM')}: `;
-    return `${day}${store}${status === 'in_progress' ? ' (in progress)' : ''}`;
+    const notes = compact([userId !== user.id && rep, status === 'in_progress' && 'in progress']);
+    return `${day}${store}${notes.length > 0 ? ` (${notes.join(', ')})` : ''}`;
   });
 }
 
