@@ -15,7 +15,7 @@ export const today = (): string => new Date().toISOString().slice(0, 10);
 
 type Fields<Table extends PgTable> = Partial<Table['$inferInsert']>;
 
-export async function insertOne<Table extends PgTable>(
+async function insertOne<Table extends PgTable>(
   db: Db,
   table: Table,
   values: Table['$inferInsert'],

@@ -17,7 +17,7 @@ function program(name: string): string {
   return path.join(DEBIAN_VERSIONS, String(newest), 'bin', name);
 }
 
-export async function freePort(): Promise<number> {
+async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;

@@ -1,11 +1,10 @@
-import { tz } from '@date-fns/tz';
 import { distanceM, isOffSite, type Capture, type NewCapture, type User } from '@shelf-audit/core';
-import { format } from 'date-fns';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/connection';
 import { audits, captures, planograms, skus, stores, visits, worklists } from '../../db/schema';
 import { conflict, forbidden, found, invalid } from '../../errors';
 import { relinkTask } from '../audits/task';
+import { dayIn } from '../dashboard/days';
 import { lockOwnVisit, type VisitRow } from '../visits';
 import { describeCapture, isShelfPhoto, refuseDeleted, type CaptureRow } from './records';
 
@@ -69,7 +68,7 @@ async function addShelfPhoto(tx: Db, user: User, capture: NewCapture, visit: Vis
     planogramName: planogram.name,
     passThreshold: planogram.passThreshold,
     capturedAt,
-    day: format(capturedAt, 'yyyy-MM-dd', { in: tz(store.timeZone) }),
+    day: dayIn(store.timeZone, capturedAt),
     distanceM: position && distanceM(position, store),
     offSite: position !== null && isOffSite(position, store),
   });
