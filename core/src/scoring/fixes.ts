@@ -39,7 +39,7 @@ function describeSlot({ kind, takenBy = null, cause = 'blur' }: Slot, skus: SkuI
     taken: `Its slot is taken by ${takenBy === null ? 'an unknown product' : skuName(skus, takenBy)}.`,
     unreadable: `That part of the photo is too ${UNREADABLE_WORDS[cause]} to read. Check the shelf, or retake.`,
     not_in_photo: 'That tier is not in the photo.',
-    no_room: 'No free slot is in view on that tier.',
+    no_room: 'No free slot is in view on that tier. Check the count on the photo.',
   }[kind];
 }
 

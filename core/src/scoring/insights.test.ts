@@ -53,6 +53,7 @@ describe('fixes', () => {
   test('a slot filled by another product is told from a distant gap', () => {
     const [fix] = explain(shelfOf('AEECCCCCC_'), 'ABBCCCCCC').fixes;
     expect(fix).toMatchObject({ slot: 'taken', detail: 'Its slot is taken by E.' });
+    expect(fix.area!.w).toBeCloseTo(0.2);
   });
 
   test('a slot under glare is unreadable, not empty', () => {

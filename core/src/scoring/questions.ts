@@ -3,9 +3,14 @@ import type { Plan } from '../model/catalogue';
 import type { Box, Question } from '../model/findings';
 import { checkCompliance, isCounted, shortfall } from './score';
 
+const LEAST_PLAUSIBLE_SCORE = 0.05;
+
+const plausibleGuesses = (box: Box) =>
+  box.guesses.filter(({ score }) => score >= LEAST_PLAUSIBLE_SCORE);
+
 /** The doubtful boxes whose answer could change a line's status, decisive ones first. */
 export function listQuestions(boxes: Box[], plan: Plan): Question[] {
-  const doubtful = boxes.filter((box) => box.doubtful && box.guesses.length > 0);
+  const doubtful = boxes.filter((box) => box.doubtful && plausibleGuesses(box).length > 0);
   const certain = boxes.filter((box) => !doubtful.includes(box));
   const now = checkCompliance(boxes, plan);
   const worst = checkCompliance(certain, plan);
@@ -14,7 +19,7 @@ export function listQuestions(boxes: Box[], plan: Plan): Question[] {
     new Set<string | null>(lines.filter(shortfall).map((line) => line.skuId));
   const [lackingNow, lackingAtWorst] = [lackingIn(now), lackingIn(worst)];
   const hopes = (box: Box) =>
-    box.guesses.filter(
+    plausibleGuesses(box).filter(
       ({ skuId }) => lackingNow.has(skuId) && !(isCounted(box) && skuId === box.skuId),
     );
   const couldHelp = (box: Box) => hopes(box).length > 0;
@@ -34,7 +39,7 @@ export function listQuestions(boxes: Box[], plan: Plan): Question[] {
     (box) => -(hopes(box)[0]?.score ?? 0),
   ]).map((box) => ({
     boxId: box.id,
-    guesses: box.guesses,
+    guesses: plausibleGuesses(box),
     decisive: isDecisive(box),
   }));
 }

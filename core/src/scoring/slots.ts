@@ -96,8 +96,12 @@ function locateOnTier(bay: Bay, comparison: TierComparison, needs: Need[]): [Nee
       cost,
     );
     if (!opening) return [need, { kind: 'no_room', area: null }];
-    opening.room -= need.facings;
-    return [need, { ...opening, area: boundingRect([opening.area]) }];
+    // Each intruding box is an opening of its own, and the slot spans as many as are needed.
+    const alike = ({ kind, takenBy }: Opening) => kind === 'taken' && takenBy === opening.takenBy;
+    const parts = opening.kind === 'taken' ? sortBy(openings.filter(alike), [cost]) : [opening];
+    const spanned = parts.slice(0, Math.min(need.facings, opening.room));
+    for (const part of parts) part.room -= need.facings;
+    return [need, { ...opening, area: boundingRect(spanned.map((part) => part.area)) }];
   });
 }
 
