@@ -8,6 +8,7 @@ import {
   type TestOrg,
   type TestServer,
 } from '../../testing';
+import { pretendItIs } from '../../testing/clock';
 
 const WEDNESDAY = '2026-03-11';
 
@@ -16,11 +17,7 @@ let org: TestOrg;
 let context: ChatContext;
 
 beforeAll(async () => {
-  vi.useFakeTimers({
-    toFake: ['Date'],
-    now: new Date(`${WEDNESDAY}T12:00Z`),
-    shouldAdvanceTime: true,
-  });
+  pretendItIs(`${WEDNESDAY}T12:00Z`);
   server = await startTestServer();
 });
 afterAll(async () => {

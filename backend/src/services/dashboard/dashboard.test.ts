@@ -1,6 +1,7 @@
 import type { Dashboard, User } from '@shelf-audit/core';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { makeAudit, makeOrg, startTestServer, type TestOrg, type TestServer } from '../../testing';
+import { pretendItIs } from '../../testing/clock';
 
 let server: TestServer;
 let org: TestOrg;
@@ -13,11 +14,7 @@ const pointsOf = async (user: User, groupBy: string) =>
   );
 
 beforeAll(async () => {
-  vi.useFakeTimers({
-    toFake: ['Date'],
-    now: new Date('2026-03-11T12:00Z'),
-    shouldAdvanceTime: true,
-  });
+  pretendItIs('2026-03-11T12:00Z');
   server = await startTestServer();
   org = await makeOrg(server.ctx.db);
   const colleague = await org.addUser();
