@@ -1,4 +1,4 @@
-// The server sends a file's .gz twin when there is one, which cuts the first load to about a third.
+// The server sends a file's .gz twin when there is one, which spares a phone most of the first load.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 

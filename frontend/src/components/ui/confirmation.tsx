@@ -105,6 +105,8 @@ const useStyles = makeStyles((colors) => ({
     padding: space.lg,
     paddingBottom: space.md,
     borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   words: { gap: space.sm, paddingBottom: space.md },

@@ -53,7 +53,14 @@ export function TabsLayout() {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
-        tabBarLabelStyle: { fontFamily: font.medium, fontSize: 11, lineHeight: 16 },
+        // Reaches into the tab's padding, so that five labels fit a 320 screen.
+        tabBarLabelStyle: {
+          fontFamily: font.medium,
+          fontSize: 11,
+          lineHeight: 16,
+          maxWidth: 96,
+          marginHorizontal: -4,
+        },
         tabBarBadgeStyle: {
           backgroundColor: colors.badFill,
           color: colors.onFill,
