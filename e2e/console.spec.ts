@@ -19,7 +19,7 @@ import {
 
 const ADMIN = 'admin@demo.example';
 const unique = (word: string) => `${word} ${randomUUID().slice(0, 8)}`;
-const picture = (background: string) =>
+const picture = (background = `#${randomUUID().slice(0, 6)}`) =>
   sharp({ create: { width: 300, height: 400, channels: 3, background } })
     .jpeg()
     .toBuffer();
@@ -136,6 +136,9 @@ test.describe('signed in', () => {
   test('a password is reset, and deactivation ends access at once', async ({ page, request }) => {
     const { email } = await arrangeVisit();
     await openRecord(page, 'Users', email);
+    await fillIn(page, { Name: 'Renamed Rep' });
+    await save(page);
+    await page.getByRole('cell', { name: 'Renamed Rep' }).click();
     await button(page, 'Reset password').click();
     await fillIn(page, { 'New password': 'a new password' });
     await button(page, 'Set password').click();
@@ -176,14 +179,25 @@ test.describe('signed in', () => {
     );
     await expect(page.getByText(`${sku} has no picture`)).toBeVisible();
 
+    await button(page, 'Move down').first().click();
+    await save(page);
+    await page.reload();
+    await openRecord(page, 'Planograms', planogram);
+    await expect(page.getByRole('figure', { name: 'The bay' })).toHaveText(
+      new RegExp(`Berry Granola.*3 ${sku}`),
+    );
+
     await openRecord(page, 'SKUs', sku);
+    await fillIn(page, { Brand: 'Typed first' });
     await page.getByLabel('Choose pictures').setInputFiles([
-      { name: 'front.jpg', mimeType: 'image/jpeg', buffer: await picture('#456') },
+      { name: 'front.jpg', mimeType: 'image/jpeg', buffer: await picture() },
       { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') },
     ]);
     await expect(page.getByText('1 picture added, 1 refused.')).toBeVisible();
     await expect(page.getByText(/^broken\.jpg: /)).toBeVisible();
     await expect(page.getByAltText(`Picture 1 of ${sku}`)).toHaveJSProperty('naturalWidth', 300);
+    await save(page);
+    await expect(page.getByRole('row', { name: sku })).toContainText('Typed first');
     await openSection(page, 'Planograms');
     await expect(page.getByRole('row', { name: planogram })).toContainText('Ready');
 
@@ -191,6 +205,21 @@ test.describe('signed in', () => {
     await button(page, 'Archive').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
     await expect(button(page, 'Restore')).toBeVisible();
+
+    // The picture must not stay among those that other tests' shelves are named from.
+    await openRecord(page, 'SKUs', sku);
+    await button(page, 'Remove picture 1').click();
+    await button(page, 'Remove').click();
+    await expect(page.getByAltText(`Picture 1 of ${sku}`)).toHaveCount(0);
+  });
+
+  test("a visit is moved to another day, and leaves the rep's today", async ({ page }) => {
+    const { api, visit } = await arrangeVisit();
+    await openRecord(page, 'Visits', api.user.name);
+    await fillIn(page, { Date: '2099-03-04' });
+    await save(page);
+    expect(await api.call(`GET /visits?date=${visit.date}`)).toEqual([]);
+    await expect(page.getByRole('row', { name: api.user.name })).toContainText('4 Mar 2099');
   });
 
   test('an import asks about its dates, names bad cells, and never doubles', async ({ page }) => {
@@ -238,9 +267,9 @@ test.describe('signed in', () => {
       items: [worklist],
     } = await admin.call<{ items: Named[] }>(`GET /admin/worklists?q=${name}`);
     const { api } = await arrangeVisit({ worklistId: worklist.id });
-    await pointCameraAt(await picture('#456'));
+    await pointCameraAt(await picture());
     const files = {
-      photo: await picture('#654'),
+      photo: await picture(),
       video: await record(page, 'video'),
       voice: await record(page, 'audio'),
       text: Buffer.from('<b>New lid</b>'),
@@ -274,9 +303,9 @@ test.describe('signed in', () => {
     }
     await button(page, 'Accept as reference').click();
     await expect(page.getByText('Reference', { exact: true })).toBeVisible();
-    expect((await admin.call<SkuRecord>(`GET /admin/skus/${sku.id}`)).pictures).toMatchObject([
-      { source: 'dataset' },
-    ]);
+    const { pictures } = await admin.call<SkuRecord>(`GET /admin/skus/${sku.id}`);
+    expect(pictures).toMatchObject([{ source: 'dataset' }]);
+    await admin.call(`DELETE /references/${pictures[0].id}`);
   });
 
   test('an export holds the audits that the list shows', async ({ page }) => {

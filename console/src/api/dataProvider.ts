@@ -37,8 +37,9 @@ export const dataProvider: DataProvider = {
   create: async (resource, { data }) => ({
     data: await json(callsOf(resource).create, { body: data }),
   }),
+  // A moved visit comes back under a new id, which react-admin would refuse.
   update: async (resource, { id, data }) => ({
-    data: await json(callsOf(resource).update, { params: { id }, body: data }),
+    data: { ...(await json(callsOf(resource).update, { params: { id }, body: data })), id },
   }),
   delete: notOffered,
   updateMany: notOffered,

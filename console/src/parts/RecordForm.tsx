@@ -29,8 +29,8 @@ interface RecordFormProps {
   children: ReactNode;
 }
 
-/** The record is read again after a change beside the form, such as a new picture. */
-const KEEP_TYPING = { keepDirtyValues: true };
+/** The record is read again after a change in the footer, such as a new picture. */
+const KEEP_TYPING = { keepDirtyValues: true, keepIsSubmitSuccessful: true };
 
 function Fields({
   schema,
@@ -62,7 +62,7 @@ function Fields({
         warnWhenUnsavedChanges
         resolver={checkedBy(schema)}
         defaultValues={defaultValues}
-        resetOptions={KEEP_TYPING}
+        resetOptions={footer ? KEEP_TYPING : undefined}
       >
         <Card>
           <Box sx={{ p: 3, pb: 2 }}>{children}</Box>

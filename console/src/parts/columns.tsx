@@ -9,7 +9,13 @@ export const choicesOf = (values: readonly string[]) =>
   values.map((id) => ({ id, name: inWords(id) }));
 
 export const choiceFilter = (source: string, values: readonly string[]) => (
-  <SelectInput key={source} source={source} choices={choicesOf(values)} alwaysOn />
+  <SelectInput
+    key={source}
+    source={source}
+    choices={choicesOf(values)}
+    sx={{ '&&': { minWidth: 120 } }}
+    alwaysOn
+  />
 );
 
 export const dayFilters = ['from', 'to'].map((source) => (
