@@ -88,6 +88,17 @@ it('shows a supervisor their distributors, without rejected audits', async () =>
   expect(await pointsOf(org.supervisor, 'territory')).toEqual(['North 75.0 2', 'South 50.0 1']);
 });
 
+it('gives each chain its own trend, week by week', async () => {
+  const { points } = await load(org.supervisor, 'groupBy=chain&today=2026-03-11');
+  expect(points.map((point) => point.weeks)).toEqual([
+    [{ label: '2026-03-09', compliancePct: 50, audits: 1 }],
+    [
+      { label: '2026-03-02', compliancePct: 50, audits: 1 },
+      { label: '2026-03-09', compliancePct: 100, audits: 1 },
+    ],
+  ]);
+});
+
 it('counts this week’s visits from Monday to Sunday', async () => {
   const week = { from: '2026-03-09', to: '2026-03-15', total: 5, completed: 2, missed: 1 };
   expect((await load(org.rep)).week).toEqual(week);

@@ -1,5 +1,6 @@
-import type { Dashboard, GroupBy, User } from '@shelf-audit/core';
+import { poolPoints, type Dashboard, type GroupBy, type User } from '@shelf-audit/core';
 import { avg, count, eq, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import type { Db } from '../../db/connection';
 import { stores, territories } from '../../db/schema';
 import { shiftDay, weekOf, type Days } from './days';
@@ -20,35 +21,48 @@ function trendByDate(db: Db, user: User, days: Days): Promise<Dashboard['points'
     .orderBy(counted.day);
 }
 
-/** Sums by store first, so that the join meets one row a store and not one an audit. */
-function trendByPlace(
+async function trendByPlace(
   db: Db,
   user: User,
   days: Days,
   groupBy: GroupBy,
 ): Promise<Dashboard['points']> {
   const counted = trendAudits(db, user, days);
+  const firstMonday = weekOf(days.from).from;
+  // Sums by store first, so that the join meets a few rows a store and not one an audit.
   const byStore = db
     .select({
       storeId: counted.storeId,
+      week: sql<number>`(${counted.day} - ${firstMonday}::date) / 7`.as('week'),
       total: sql`sum(${counted.compliancePct})`.as('total'),
       audits: count().as('audit_count'),
     })
     .from(counted)
-    .groupBy(counted.storeId)
+    .groupBy(counted.storeId, sql`week`)
     .as('by_store');
-  const label = groupBy === 'chain' ? stores.chain : territories.name;
-  return db
+  const place = groupBy === 'chain' ? stores.chain : territories.name;
+  const rows = await db
     .select({
-      label,
+      place,
+      week: byStore.week,
       compliancePct: sql`sum(${byStore.total}) / sum(${byStore.audits})`.mapWith(Number),
       audits: sql`sum(${byStore.audits})`.mapWith(Number),
     })
     .from(byStore)
     .innerJoin(stores, eq(stores.id, byStore.storeId))
     .innerJoin(territories, eq(territories.id, stores.territoryId))
-    .groupBy(label)
-    .orderBy(label);
+    .groupBy(place, byStore.week)
+    .orderBy(place, byStore.week);
+  return uniq(rows.map((row) => row.place)).map((label) => {
+    const weeks = rows
+      .filter((row) => row.place === label)
+      .map(({ week, compliancePct, audits }) => ({
+        label: shiftDay(firstMonday, 7 * week),
+        compliancePct,
+        audits,
+      }));
+    return { label, ...poolPoints(weeks), weeks };
+  });
 }
 
 export async function loadDashboard(

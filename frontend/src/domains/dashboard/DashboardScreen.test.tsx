@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderSignedIn } from '@/testing/render';
 import { problem, standInServer } from '@/testing/server';
 import { DashboardScreen } from './DashboardScreen';
-import { axisFloor, dailyValues } from './figures';
+import { axisFloor, timeAxis } from './figures';
 
 jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }));
 
@@ -15,7 +15,14 @@ const POINTS: Record<GroupBy, Dashboard['points']> = {
     { label: '2026-03-08', compliancePct: 60, audits: 1 },
     { label: '2026-03-10', compliancePct: 100, audits: 3 },
   ],
-  chain: [{ label: 'Bigmart', compliancePct: 90, audits: 4 }],
+  chain: [
+    {
+      label: 'Bigmart',
+      compliancePct: 90,
+      audits: 4,
+      weeks: [{ label: '2026-03-09', compliancePct: 90, audits: 4 }],
+    },
+  ],
   territory: [],
 };
 
@@ -59,7 +66,7 @@ it('offers another try after a failure', async () => {
 });
 
 it('leaves room for days with no audit, and starts the axis under the lowest point', () => {
-  expect(dailyValues(POINTS.date)).toEqual([60, undefined, 100]);
+  expect(timeAxis(POINTS.date, 1)).toEqual(['2026-03-08', '2026-03-09', '2026-03-10']);
   expect(
     [0, 60, 61, 100].map((compliancePct) => axisFloor([{ label: '', compliancePct, audits: 1 }])),
   ).toEqual([0, 40, 60, 80]);

@@ -2,97 +2,103 @@ import { formatPct, type Dashboard } from '@shelf-audit/core';
 import { range, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts';
+import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/components/ui';
 import { space, typeScale, useLook } from '@/theme';
-import { axisFloor, dailyValues, shortDay, type Point } from './figures';
+import { axisFloor, shortDay, timeAxis, trendLines } from './figures';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 40;
 const SECTIONS = 4;
 const INSET = 6;
-/** With more bars than fit at this width, the chart scrolls. */
-const MIN_BAR_SLOT = 66;
+const KEY_WIDTH = 24;
 
-interface PlotProps {
-  points: Point[];
-  width: number;
+/** Dashes differ too, so that the lines read without colour. */
+const STROKES = [
+  { ink: 'accent', dashes: undefined },
+  { ink: 'good', dashes: [8, 4] },
+  { ink: 'warn', dashes: [2, 3] },
+  { ink: 'text', dashes: [8, 3, 2, 3] },
+  { ink: 'bad', dashes: [4, 4] },
+] as const;
+
+/** A sample of the chart's line at that index, or its room when there is none. */
+export function LineKey({ index }: { index: number }) {
+  const { colors } = useLook();
+  const stroke = STROKES[index];
+  return (
+    <Svg width={KEY_WIDTH} height={4}>
+      {stroke && (
+        <Line
+          x2={KEY_WIDTH}
+          y1={2}
+          y2={2}
+          stroke={colors[stroke.ink]}
+          strokeWidth={2}
+          strokeDasharray={stroke.dashes}
+        />
+      )}
+    </Svg>
+  );
 }
 
-function useAxes(floor: number, width: number) {
+function Plot({ dashboard, width }: { dashboard: Dashboard; width: number }) {
   const { colors } = useLook();
-  const text = { ...typeScale.caption, color: colors.secondary };
-  return {
-    width,
-    height: HEIGHT,
-    maxValue: 100 - floor,
-    noOfSections: SECTIONS,
-    yAxisLabelTexts: range(SECTIONS + 1).map(
-      (step) => `${floor + (step * (100 - floor)) / SECTIONS}%`,
-    ),
-    yAxisLabelWidth: AXIS_WIDTH,
-    yAxisTextStyle: text,
-    xAxisLabelTextStyle: { ...text, fontSize: 11 },
-    yAxisThickness: 0,
-    xAxisColor: colors.outline,
-    rulesColor: colors.border,
-    rulesType: 'solid',
-    endSpacing: 0,
-  };
-}
+  const daily = dashboard.groupBy === 'date';
+  const lines = trendLines(dashboard);
+  const allPoints = lines.flatMap((line) => line.points);
+  const floor = axisFloor(allPoints);
+  const days = timeAxis(allPoints, daily ? 1 : 7);
+  const ends = uniq([days[0], days[days.length - 1]]);
 
-function DailyLine({ points, width }: PlotProps) {
-  const { colors } = useLook();
-  const floor = axisFloor(points);
-  const values = dailyValues(points);
-  const ends = uniq([points[0].label, points[points.length - 1].label]);
+  const dataSet = lines.map(({ points }, index) => {
+    const values = new Map(points.map((point) => [point.label, point.compliancePct - floor]));
+    const { ink, dashes } = STROKES[index];
+    return {
+      data: days.map((day) => ({ value: values.get(day) })),
+      // The library would otherwise make up values before a line's first point and after its last.
+      startIndex: days.indexOf(points[0].label),
+      endIndex: days.indexOf(points[points.length - 1].label),
+      color: colors[ink],
+      dataPointsColor: colors[ink],
+      strokeDashArray: dashes && [...dashes],
+    };
+  });
   return (
     <>
       <LineChart
-        {...useAxes(floor, width)}
-        data={values.map((value) => ({ value: value === undefined ? undefined : value - floor }))}
-        initialSpacing={values.length > 1 ? INSET : width / 2}
-        spacing={(width - 2 * INSET) / Math.max(1, values.length - 1)}
-        disableScroll
+        dataSet={dataSet}
+        width={width}
+        height={HEIGHT}
+        maxValue={100 - floor}
+        noOfSections={SECTIONS}
+        yAxisLabelTexts={range(SECTIONS + 1).map(
+          (step) => `${floor + (step * (100 - floor)) / SECTIONS}%`,
+        )}
+        yAxisLabelWidth={AXIS_WIDTH}
+        yAxisTextStyle={{ ...typeScale.caption, color: colors.secondary }}
+        yAxisThickness={0}
+        xAxisColor={colors.outline}
         xAxisLabelsHeight={0}
-        color={colors.accent}
+        rulesColor={colors.border}
+        rulesType="solid"
+        initialSpacing={days.length > 1 ? INSET : width / 2}
+        spacing={(width - 2 * INSET) / Math.max(1, days.length - 1)}
+        endSpacing={0}
+        disableScroll
         thickness={2}
-        dataPointsColor={colors.accent}
         dataPointsRadius={2.5}
-        areaChart
-        startFillColor={colors.accent}
-        endFillColor={colors.accent}
-        startOpacity={0.22}
-        endOpacity={0.02}
+        onlyPositive
       />
       <View style={[styles.ends, ends.length === 1 && styles.centred]}>
         {ends.map((day) => (
           <AppText key={day} variant="caption" ink="secondary">
-            {shortDay(day)}
+            {daily ? shortDay(day) : `Week of ${shortDay(day)}`}
           </AppText>
         ))}
       </View>
     </>
-  );
-}
-
-function Bars({ points, width }: PlotProps) {
-  const { colors } = useLook();
-  const slot = Math.max(MIN_BAR_SLOT, width / points.length);
-  const barWidth = Math.min(48, slot / 2);
-  return (
-    <BarChart
-      {...useAxes(0, width)}
-      data={points.map(({ label, compliancePct }) => ({ label, value: compliancePct }))}
-      barWidth={barWidth}
-      spacing={slot - barWidth}
-      // The library applies this twice.
-      initialSpacing={(slot - barWidth) / 4}
-      frontColor={colors.accent}
-      barBorderTopLeftRadius={space.xs}
-      barBorderTopRightRadius={space.xs}
-      disablePress
-    />
   );
 }
 
@@ -101,10 +107,8 @@ function describe({ groupBy, points }: Dashboard): string {
   return `Chart of compliance by ${groupBy}, from ${formatPct(Math.min(...figures))} to ${formatPct(Math.max(...figures))}`;
 }
 
-/** A line over the days, or a bar for each chain or territory. The figures are listed under it. */
 export function TrendChart({ dashboard }: { dashboard: Dashboard }) {
   const [width, setWidth] = useState(0);
-  const Plot = dashboard.groupBy === 'date' ? DailyLine : Bars;
   return (
     <View
       accessible
@@ -113,9 +117,7 @@ export function TrendChart({ dashboard }: { dashboard: Dashboard }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
-      {width > AXIS_WIDTH && (
-        <Plot key={dashboard.groupBy} points={dashboard.points} width={width - AXIS_WIDTH} />
-      )}
+      {width > AXIS_WIDTH && <Plot dashboard={dashboard} width={width - AXIS_WIDTH} />}
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import { countOf, formatPct, type Dashboard } from '@shelf-audit/core';
+import { countOf, formatPct, poolPoints, type Dashboard } from '@shelf-audit/core';
 import { format, parseISO } from 'date-fns';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, EmptyNote, Panel, Rule } from '@/components/ui';
 import { space } from '@/theme';
-import { describeDays, overall } from './figures';
-import { TrendChart } from './TrendChart';
+import { describeDays, MAX_LINES, trendLines } from './figures';
+import { LineKey, TrendChart } from './TrendChart';
 
 const ROWS_SHOWN = 7;
 
@@ -21,7 +21,8 @@ export function TrendPanel({ dashboard }: { dashboard: Dashboard }) {
       />
     );
 
-  const total = overall(points);
+  const total = poolPoints(points);
+  const drawn = trendLines(dashboard).map((line) => line.label);
   const rows =
     groupBy === 'date'
       ? points
@@ -37,10 +38,16 @@ export function TrendPanel({ dashboard }: { dashboard: Dashboard }) {
         </AppText>
       </View>
       <TrendChart dashboard={dashboard} />
+      {groupBy !== 'date' && points.length > MAX_LINES && (
+        <AppText variant="caption" ink="secondary">
+          The {MAX_LINES} with the most audits are drawn.
+        </AppText>
+      )}
       {(expanded ? rows : rows.slice(0, ROWS_SHOWN)).map(({ label, audits, compliancePct }) => (
         <Fragment key={label}>
           <Rule />
           <View accessible testID="trend-row" style={styles.row}>
+            {groupBy !== 'date' && <LineKey index={drawn.indexOf(label)} />}
             <AppText variant="label" style={styles.label}>
               {label}
             </AppText>
