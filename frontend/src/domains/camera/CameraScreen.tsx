@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ActionButton, EmptyNote, Page, QueryView } from '@/components/ui';
 import { useVisit } from '@/domains/itinerary';
+import { useUser } from '@/services/account';
 import { CameraGate } from './access/CameraGate';
 import { PhotoCamera } from './PhotoCamera';
 import { PictureSheet } from './PictureSheet';
@@ -23,6 +24,7 @@ function subjectOf(visit: Visit, { planogramId, retakeOf }: Params) {
 export function CameraScreen() {
   const params = useLocalSearchParams<Params>();
   const visit = useVisit(params.visitId);
+  const { demo } = useUser();
   const [choosing, setChoosing] = useState(false);
   const subject = visit.data && subjectOf(visit.data, params);
 
@@ -41,7 +43,8 @@ export function CameraScreen() {
       </Page>
     );
 
-  const choose = () => setChoosing(true);
+  // A picture from files has no position, so it would get round the off-site rule.
+  const choose = demo ? () => setChoosing(true) : undefined;
   function showAudit(id: string) {
     setChoosing(false);
     router.replace(`/audit/${id}`);
@@ -52,12 +55,14 @@ export function CameraScreen() {
       <CameraGate
         subject={subject}
         alternative={
-          <ActionButton
-            label="Choose a picture"
-            icon="images-outline"
-            variant="ghost"
-            onPress={choose}
-          />
+          choose && (
+            <ActionButton
+              label="Choose a picture"
+              icon="images-outline"
+              variant="ghost"
+              onPress={choose}
+            />
+          )
         }
       >
         <PhotoCamera of="shelf" subject={subject} onSaved={showAudit} onChoosePicture={choose} />
