@@ -79,7 +79,7 @@ class Batches:
     def views(self, pair: Pair, side: int) -> tuple[View, View]:
         rng = self.rng
         on_shelf, in_catalogue = (
-            promote(rng, one.pixels, self.donor()) if rng.random() < 0.15 else one.pixels
+            promote(rng, one.pixels, self.donor()) if rng.random() < 0.18 else one.pixels
             for one in pair
         )
         one_picture = pair[0] is pair[1]

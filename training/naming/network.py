@@ -136,9 +136,10 @@ class Comparer(nn.Module):
         here, there = probes(centres), centres.flatten(1, 2)
         detail, colour = probes(facing).split([DETAIL, COLOUR], 2)
         cells = reference.flatten(1, 2)
-        similarity = detail @ cells[..., :DETAIL].transpose(1, 2)
+        similarity = (detail * SHARPNESS) @ cells[..., :DETAIL].transpose(1, 2)
         with torch.no_grad():
             best, index = similarity.max(2, keepdim=True)
+            best = best / SHARPNESS
             found = there[0][index[..., 0]]
             trust = torch.exp(6 * best)
             placed = here
@@ -146,8 +147,10 @@ class Comparer(nn.Module):
                 miss = (found - placed).square().sum(2, keepdim=True)
                 placed = fit_affine(here, found, trust / (1 + miss / reach).square())
             agrees = 1 / (1 + (found - placed).square().sum(2, keepdim=True) / 0.03)
-            nearness = (2 * placed @ there.transpose(1, 2) - there.square().sum(2)[:, None]) * 25
-        twin = torch.softmax(similarity * SHARPNESS + nearness, 2) @ cells
+            # Minus the squared distance, up to a constant, as one product: this table is large.
+            offsets = torch.cat([2 * there, -there.square().sum(2, keepdim=True)], 2) * 25
+            nearness = torch.cat([placed, torch.ones_like(best)], 2) @ offsets.transpose(1, 2)
+        twin = torch.softmax(similarity + nearness, 2) @ cells
         twin_detail, twin_colour = twin.split([DETAIL, COLOUR], 2)
         product = detail * twin_detail
         shift = colour - twin_colour

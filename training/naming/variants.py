@@ -60,7 +60,9 @@ def recolour(rng: Rng, area: Array) -> None:
     )
     if rng.random() < 0.2:
         # The ink that stands out most is the lettering's.
-        old = samples[np.argsort(np.abs(samples - np.median(samples, 0)).sum(1))[-len(samples) // 16]]
+        old = samples[
+            np.argsort(np.abs(samples - np.median(samples, 0)).sum(1))[-len(samples) // 16]
+        ]
     distance = cv2.transform(cv2.absdiff(area, np.full_like(area, old)), np.full((1, 3), 1 / 3))
     cover = np.clip(1.7 - distance.astype(np.float32) / 32, 0, 1)
     area[:] = np.clip(area + cover[..., None] * (other_ink(rng, old) - old), 0, 255)
@@ -103,9 +105,9 @@ def siblings(rng: Rng, art: Array, donors: list[Array]) -> list[Array]:
 def promote(rng: Rng, art: Array, donor: Array) -> Array:
     """The same product with an offer flash or a banner near its edge."""
     edited = art.copy()
-    banner = rng.random() < 0.35
+    banner = rng.random() < 0.45
     width = SIDE if banner else int(SIDE * rng.uniform(0.18, 0.36))
-    height = int(SIDE * (rng.uniform(0.07, 0.17) if banner else rng.uniform(0.1, 0.26)))
+    height = int(SIDE * (rng.uniform(0.08, 0.25) if banner else rng.uniform(0.1, 0.26)))
     left = pick(rng, [0, SIDE - width])
     top = pick(rng, [0, SIDE - height] + ([] if banner else [int(rng.integers(SIDE - height))]))
     area = edited[top : top + height, left : left + width, :3]

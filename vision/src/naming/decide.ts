@@ -9,16 +9,18 @@ export type LeaderSignals = Signals & { margin: number; bias: number };
 
 export interface Weights {
   /** Which of the candidates it is, if it is any. */
-  choice: Omit<Signals, 'closerToPeer'>;
+  choice: Omit<Signals, 'closerToPeer' | 'photoLevel'>;
   /** Whether it is in the catalogue at all, going by the leading candidate. */
   known: LeaderSignals;
 }
 
 const GUESSES = 3;
 const WIDEST_MARGIN = 6;
-const NAMED_FROM = 0.5;
+/** Low, since a stocked SKU left unknown fails an audit, while a weak name is put to the rep. */
+const NAMED_FROM = 0.2;
 const LEAST_CHOICE = 0.34;
-const DOUBTFUL = { from: 0.15, to: 0.7 };
+const WORTH_ASKING_FROM = 0.1;
+const SURE_FROM = 0.7;
 
 export const weigh = <Name extends string>(
   signals: Record<NoInfer<Name>, number>,
@@ -44,9 +46,10 @@ export function decide(candidates: Candidate[], weights: Weights = fitted): Nami
     .slice(0, GUESSES)
     .map(({ skuId, share }) => ({ skuId, score: known * share }));
   const [{ skuId, score }] = guesses;
+  const named = known >= NAMED_FROM && ranked[0].share >= LEAST_CHOICE;
   return {
-    skuId: known >= NAMED_FROM && ranked[0].share >= LEAST_CHOICE ? skuId : null,
+    skuId: named ? skuId : null,
     guesses,
-    doubtful: score > DOUBTFUL.from && score < DOUBTFUL.to,
+    doubtful: score < SURE_FROM && (named || score >= WORTH_ASKING_FROM),
   };
 }

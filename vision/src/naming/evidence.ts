@@ -1,5 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import type { Catalogue } from './catalogue';
+import type { Catalogue, Reference } from './catalogue';
 import type { Place, SeenFacing } from './facings';
 import { likeness, type Comparison, type Look, type Networks } from './networks';
 
@@ -28,10 +28,10 @@ export interface Evidence {
   peers: Peer[];
 }
 
-const REFERENCES_COMPARED = 10;
+const REFERENCES_COMPARED = 8;
 const LEAST_COMPARED = 4;
 /** A reference this much less alike than the nearest is not worth comparing. */
-const OUT_OF_THE_RUNNING = 0.35;
+const OUT_OF_THE_RUNNING = 0.2;
 const SKUS_KEPT = 4;
 /** A match this far behind the best in log-odds cannot win, so it gets no second look. */
 const HOPELESS = 4;
@@ -52,42 +52,65 @@ function nearest(look: Look, others: Look[], count: number) {
   return found;
 }
 
-async function matchesOf(
-  networks: Networks,
-  facing: SeenFacing,
-  { references }: Catalogue,
-): Promise<Match[]> {
-  const shortlist = nearest(facing, references, REFERENCES_COMPARED)
+const shortlist = (facing: Look, references: Reference[]): Reference[] =>
+  nearest(facing, references, REFERENCES_COMPARED)
     .filter(
       (one, rank, [first]) =>
         rank < LEAST_COMPARED || one.likeness > first.likeness - OUT_OF_THE_RUNNING,
     )
     .map(({ index }) => references[index]);
-  const comparisons = await networks.compare(shortlist.map((reference) => [facing, reference]));
-  const compared = comparisons.map((comparison, i) => ({ ...comparison, reference: shortlist[i] }));
-  const ranked = sortBy(compared, [(one) => -strength(one)]);
-  const kept = uniqBy(ranked, ({ reference }) => reference.skuId).slice(0, SKUS_KEPT);
 
-  const contenders = kept.filter((one) => strength(one) > strength(kept[0]) - HOPELESS);
-  const reverse = await networks.compare(contenders.map(({ reference }) => [reference, facing]));
-  return kept.map(({ reference, span, ...comparison }, rank) => ({
-    ...comparison,
-    skuId: reference.skuId,
-    reverseLogOdds: (reverse[rank] ?? comparison).logOdds,
-    stretch: Math.log(facing.aspect / reference.aspect) - span,
-  }));
+/** Compares the pairs of all facings in one go, as threads pay off only on full batches. */
+async function compareEach(networks: Networks, pairs: [Look, Look][][]): Promise<Comparison[][]> {
+  const comparisons = await networks.compare(pairs.flat());
+  return pairs.map(({ length }) => comparisons.splice(0, length));
 }
 
-async function peersOf(
+async function findMatches(
   networks: Networks,
-  facing: SeenFacing,
   facings: SeenFacing[],
-): Promise<Peer[]> {
-  const alike = nearest(facing, facings, PEERS_COMPARED).filter(
-    (other) => other.likeness > LEAST_PEER_LIKENESS,
+  { references }: Catalogue,
+): Promise<Match[][]> {
+  const shortlists = facings.map((facing) => shortlist(facing, references));
+  const forward = await compareEach(
+    networks,
+    shortlists.map((listed, i) => listed.map((reference) => [facings[i], reference])),
   );
-  const comparisons = await networks.compare(alike.map(({ index }) => [facing, facings[index]]));
-  return alike.map(({ index }, rank) => ({ index, logOdds: comparisons[rank].logOdds }));
+  const finalists = forward.map((comparisons, i) => {
+    const compared = comparisons.map((one, rank) => ({ ...one, reference: shortlists[i][rank] }));
+    const ranked = sortBy(compared, [(one) => -strength(one)]);
+    return uniqBy(ranked, ({ reference }) => reference.skuId).slice(0, SKUS_KEPT);
+  });
+  const reverse = await compareEach(
+    networks,
+    finalists.map((kept, i) =>
+      kept
+        .filter((one) => strength(one) > strength(kept[0]) - HOPELESS)
+        .map(({ reference }) => [reference, facings[i]]),
+    ),
+  );
+  return finalists.map((kept, i) =>
+    kept.map(({ reference, logOdds, detail, span }, rank) => ({
+      skuId: reference.skuId,
+      logOdds,
+      reverseLogOdds: reverse[i][rank]?.logOdds ?? logOdds,
+      detail,
+      stretch: Math.log(facings[i].aspect / reference.aspect) - span,
+    })),
+  );
+}
+
+async function findPeers(networks: Networks, facings: SeenFacing[]): Promise<Peer[][]> {
+  const alike = facings.map((facing) =>
+    nearest(facing, facings, PEERS_COMPARED).filter((one) => one.likeness > LEAST_PEER_LIKENESS),
+  );
+  const comparisons = await compareEach(
+    networks,
+    alike.map((others, i) => others.map(({ index }) => [facings[i], facings[index]])),
+  );
+  return alike.map((others, i) =>
+    others.map(({ index }, rank) => ({ index, logOdds: comparisons[i][rank].logOdds })),
+  );
 }
 
 /** Compares each facing with its nearest references, and with the facings most like it. */
@@ -96,11 +119,7 @@ export async function gatherEvidence(
   facings: SeenFacing[],
   catalogue: Catalogue,
 ): Promise<Evidence[]> {
-  const evidence: Evidence[] = [];
-  for (const facing of facings) {
-    const matches = await matchesOf(networks, facing, catalogue);
-    const peers = matches.length > 0 ? await peersOf(networks, facing, facings) : [];
-    evidence.push({ place: facing.place, matches, peers });
-  }
-  return evidence;
+  const matches = await findMatches(networks, facings, catalogue);
+  const peers = await findPeers(networks, facings);
+  return facings.map(({ place }, i) => ({ place, matches: matches[i], peers: peers[i] }));
 }

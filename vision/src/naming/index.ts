@@ -22,6 +22,7 @@ export async function createNamer(
   return {
     loadCatalogue: catalogueLoader(networks, options.cacheDir),
     async name(raster, facings, catalogue) {
+      if (catalogue.references.length === 0) return facings.map(() => decide([]));
       const seen = await describeFacings(networks, raster, facings);
       const evidence = await gatherEvidence(networks, seen, catalogue);
       return candidatesOf(evidence).map((candidates) => decide(candidates));

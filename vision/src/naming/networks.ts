@@ -40,7 +40,9 @@ export const squash = (image: Sharp): Promise<Buffer> =>
 
 export function likeness({ embedding: a }: Look, { embedding: b }: Look): number {
   let sum = 0;
-  for (let i = 0; i < EMBEDDING_LENGTH; i++) sum += a[i] * b[i];
+  // Four at a time, since this runs for every facing and every reference.
+  for (let i = 0; i < EMBEDDING_LENGTH; i += 4)
+    sum += a[i] * b[i] + a[i + 1] * b[i + 1] + (a[i + 2] * b[i + 2] + a[i + 3] * b[i + 3]);
   return sum;
 }
 

@@ -1,5 +1,5 @@
 import { bottom, right } from '@shelf-audit/core';
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, memoize, sumBy } from 'es-toolkit';
 import type { Evidence, Match, Peer } from './evidence';
 import type { Place } from './facings';
 
@@ -14,6 +14,8 @@ export interface Signals {
   peerPull: number;
   /** How much more the facing resembles another facing than this SKU's picture. */
   closerToPeer: number;
+  /** How well other SKUs are matched in this photo: the better, the less excuse for a poor match. */
+  photoLevel: number;
 }
 
 export interface Candidate {
@@ -24,6 +26,7 @@ export interface Candidate {
 /** Beyond this a pack is cut off or turned, and its shape says no more. */
 const WORST_MISSHAPE = 0.6;
 const NO_PEER = -3;
+const USUAL_LOG_ODDS = 2;
 
 export const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 
@@ -37,12 +40,26 @@ function touches(a: Place, b: Place): boolean {
 
 /** The chance that two facings are one product. Shelves are filled in blocks of equal packs. */
 function kinship(a: Place, b: Place, { logOdds }: Peer): number {
-  const heightGap = Math.abs(Math.log(a.h / b.h));
-  const sizePenalty = Math.min(3, Math.max(0, heightGap - (a.tier === b.tier ? 0.08 : 0.2)) * 15);
+  // A hidden pack's box is short one way. Another size of the same design differs both ways.
+  const [taller, wider] = [Math.log(a.h / b.h), Math.log(a.w / b.w)];
+  const sizeGap = taller * wider > 0 ? Math.min(Math.abs(taller), Math.abs(wider)) : 0;
+  const sizePenalty = 40 * Math.max(0, sizeGap - (a.tier === b.tier ? 0.06 : 0.12));
   return sigmoid(1.5 * (logOdds - 2 + (touches(a, b) ? 1 : 0) - sizePenalty));
 }
 
+/** The mean log-odds of likely matches above the usual, drawn towards zero when they are few. */
+function levelOf(leaders: Match[]): number {
+  const trust = (leader: Match) => sigmoid(bothWays(leader) + 1);
+  const excess = sumBy(leaders, (leader) => trust(leader) * (bothWays(leader) - USUAL_LOG_ODDS));
+  return excess / (sumBy(leaders, trust) + 3);
+}
+
 export function candidatesOf(evidence: Evidence[]): Candidate[][] {
+  const leaders = evidence.flatMap(({ matches }) => matches.slice(0, 1));
+  const levelWithout = memoize((skuId: string) =>
+    levelOf(leaders.filter((leader) => leader.skuId !== skuId)),
+  );
+
   return evidence.map(({ place, matches, peers }) => {
     const kin = peers.map((peer) => ({
       matches: evidence[peer.index].matches,
@@ -65,6 +82,7 @@ export function candidatesOf(evidence: Evidence[]): Candidate[][] {
         misshape: Math.min(Math.abs(stretch), WORST_MISSHAPE),
         peerPull: pull / votes,
         closerToPeer: clamp(closestPeer - match.logOdds, NO_PEER, 6),
+        photoLevel: levelWithout(skuId),
       };
       return { skuId, signals };
     });
