@@ -265,7 +265,7 @@ test.describe('signed in', () => {
 
     const {
       items: [worklist],
-    } = await admin.call<{ items: Named[] }>(`GET /admin/worklists?q=${name}`);
+    } = await admin.call<{ items: Named[] }>(`GET /admin/worklists?q=${encodeURIComponent(name)}`);
     const { api } = await arrangeVisit({ worklistId: worklist.id });
     await pointCameraAt(await picture());
     const files = {

@@ -40,6 +40,7 @@ function buildTheme(mode: keyof typeof PALETTE): RaThemeOptions {
       button: { textTransform: 'none', fontWeight: 600 },
     },
     components: {
+      MuiTypography: { defaultProps: { variantMapping: { subtitle2: 'p' } } },
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiCard: {
         defaultProps: { variant: 'outlined' },
