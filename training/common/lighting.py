@@ -15,7 +15,7 @@ def relight(rng: Rng, picture: Array) -> Array:
     saturation = rng.uniform(0.55, 1.25)
     mix = (saturation * np.eye(3) + (1 - saturation) / 3) * gains[:, None]
     curve = (255 * np.linspace(0, 1, 256) ** log_uniform(rng, 0.7, 1.4)).astype(np.float32)
-    lit = cv2.transform(cv2.LUT(picture, curve), mix)
+    lit: Array = cv2.transform(cv2.LUT(picture, curve), mix)
     if rng.random() < 0.5:
         shade = np.exp(rng.uniform(0.1, 0.4) * smooth_noise(rng, width, height, 3))
         lit *= cv2.merge([shade] * 3)

@@ -54,7 +54,7 @@ def can(rng: Rng, art: Array, width: int, height: int) -> Array:
 
 def bottle(rng: Rng, art: Array, width: int, height: int) -> Array:
     """A bottle or, when wide, a jug with a handle."""
-    sprite = np.ones((height, width, 4), np.float32)
+    sprite: Array = np.ones((height, width, 4), np.float32)
     ribs = smooth_noise(rng, width, height, 7)[..., None] * rng.uniform(0, 0.15)
     sprite[..., :3] = pack_colour(rng, art) * (1 + ribs)
     if rng.random() < 0.2:
@@ -80,13 +80,27 @@ def bottle(rng: Rng, art: Array, width: int, height: int) -> Array:
     return sprite
 
 
+def roll(rng: Rng, art: Array, width: int, height: int) -> Array:
+    """A roll of biscuits or a soft pack, lying on its side."""
+    upright = opaque(resize(art, width, height)).swapaxes(0, 1).copy()
+    end = rng.uniform(0.6, 0.95)
+    profile = np.interp(np.linspace(0, 1, width), [0, 0.06, 0.94, 1], [end, 1, 1, end])
+    return _turned(rng, upright, profile).swapaxes(0, 1).copy()
+
+
 def multipack(rng: Rng, art: Array, width: int, height: int) -> Array:
     """Cans or bottles in one printed wrap, which is one facing."""
-    count = int(rng.integers(2, 4))
-    unit = (can if rng.random() < 0.7 else bottle)(rng, art, max(4, width // count), height)
+    count = int(np.clip(round(width / height / rng.uniform(0.28, 0.45)), 2, 4))
+    is_cans, unit_width = rng.random() < 0.65, max(4, width // count)
+    unit = (can if is_cans else bottle)(rng, art, unit_width, height)
     sprite = resize(np.hstack([unit] * count), width, height)
-    top, end = int(height * rng.uniform(0.05, 0.3)), int(height * rng.uniform(0.85, 1))
+    top = int(height * (rng.uniform(0.02, 0.15) if is_cans else rng.uniform(0.2, 0.45)))
+    end = int(height * rng.uniform(0.88, 1))
     wrap = opaque(resize(art, width, end - top))
+    if rng.random() < 0.6:
+        # Shrink film follows the round bodies under it.
+        bulges = np.abs(np.sin(np.linspace(0, count * np.pi, width))) ** 0.5
+        wrap[..., :3] *= (1 - rng.uniform(0.1, 0.5) * (1 - bulges))[None, :, None]
     sprite[top:end] += (wrap - sprite[top:end]) * rng.uniform(0.8, 1)
     return sprite
 
@@ -100,7 +114,7 @@ def crumple(rng: Rng, flat: Array) -> Array:
     us = xs * pinch + fold * smooth_noise(rng, width, height, 4)
     vs = ys * 1.03 + 0.7 * fold * smooth_noise(rng, width, height, 4)
     source = np.dstack([(us + 1) * (width - 1) / 2, (vs + 1) * (height - 1) / 2]).astype(np.float32)
-    bag = cv2.remap(flat, source[..., 0], source[..., 1], cv2.INTER_LINEAR)
+    bag: Array = cv2.remap(flat, source[..., 0], source[..., 1], cv2.INTER_LINEAR)
     creases = smooth_noise(rng, width, height, int(rng.integers(5, 11)))
     bag[..., :3] *= (1 + 0.12 * creases - 0.3 * xs**4 - rng.uniform(0, 0.3) * ys**3)[..., None]
     glints = np.exp(-((creases * 6) ** 2)) * np.clip(smooth_noise(rng, width, height, 5), 0, 1)

@@ -9,7 +9,9 @@ import numpy as np
 from common.pictures import Array
 
 # Whole fixtures, so that no pack or shelf of a validation photo is seen in training.
-VALIDATION_FIXTURES = json.loads((Path(__file__).parents[1] / "validation-fixtures.json").read_text())
+VALIDATION_FIXTURES = json.loads(
+    (Path(__file__).parents[1] / "validation-fixtures.json").read_text()
+)
 
 
 @dataclass

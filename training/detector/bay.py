@@ -25,7 +25,7 @@ class Bay:
         self.rail = self.board if rng.random() < 0.5 else scenery.fixture_colour(rng)
         self.rail_height = int(pitch * rng.uniform(0.07, 0.22))
         self.kind = pick_kind(rng)
-        self.untidiness = rng.random()
+        self.untidiness, self.shadows = rng.random(2)
         self.emptiness = pick(rng, [0, 0.05, 0.1, 0.1, 0.2, 0.3]) if rng.random() > 0.03 else 1
         self.left, self.right = (
             int(width * rng.uniform(0.02, 0.2)) if rng.random() < 0.35 else 0 for _ in range(2)
@@ -35,7 +35,9 @@ class Bay:
     def draw(self) -> None:
         rng = self.rng
         ceiling = int(self.pitch * rng.uniform(-0.4, 0.5))
-        self.canvas[: max(ceiling, 0)] = scenery.panel(rng, self.width, self.height)[: max(ceiling, 0)]
+        self.canvas[: max(ceiling, 0)] = scenery.panel(rng, self.width, self.height)[
+            : max(ceiling, 0)
+        ]
         floor = self.height * (rng.uniform(0.65, 0.9) if rng.random() < 0.2 else 1)
         tier = 0
         while ceiling < floor - 0.3 * self.pitch:
@@ -58,7 +60,9 @@ class Bay:
         # Drawing on a slice keeps this tier's packs behind the shelf above.
         space = self.canvas[top:base]
         if len(space):
-            space *= np.linspace(rng.uniform(0.2, 0.8), rng.uniform(0.6, 1), len(space))[:, None, None]
+            space *= np.linspace(rng.uniform(0.2, 0.8), rng.uniform(0.6, 1), len(space))[
+                :, None, None
+            ]
             self._draw_interior(space, ceiling - top, base - top, top)
             self._stock(space, tier, top, base, base - ceiling)
         if rng.random() < 0.12:
@@ -68,13 +72,20 @@ class Bay:
         self.lines.append([self.left, base, self.right, base])
 
     def _draw_interior(self, space: Array, ceiling: int, base: int, top: int) -> None:
-        corners = [(self.left, ceiling), (self.right, ceiling), (self.right, base), (self.left, base)]
+        corners = [
+            (self.left, ceiling),
+            (self.right, ceiling),
+            (self.right, base),
+            (self.left, base),
+        ]
         for side, light in enumerate([0.35, 0.6, self.rng.uniform(0.6, 1), 0.6]):
             near = [corners[side], corners[(side + 1) % 4]]
             if side % 2 and near[0][0] in (0, self.width):
                 continue
             far = np.array([self._recede(x, y + top, self.depth) for x, y in near[::-1]]) - [0, top]
-            cv2.fillPoly(space, [np.vstack([near, far]).astype(np.int32)], (self.board * light).tolist())
+            cv2.fillPoly(
+                space, [np.vstack([near, far]).astype(np.int32)], (self.board * light).tolist()
+            )
 
     def _stock(self, space: Array, tier: int, top: int, base: int, clear: int) -> None:
         rng = self.rng
@@ -87,13 +98,25 @@ class Bay:
             if product is None or rng.random() < 0.6:
                 kind = self.kind if rng.random() < 0.7 else pick_kind(rng)
                 stacks = kind not in ("bag", "bottle") and rng.random() < 0.3
-                share = rng.uniform(0.8, 0.97) / pick(rng, [2, 2, 3]) if stacks else rng.uniform(0.6, 0.98)
+                share = (
+                    rng.uniform(0.8, 0.97) / pick(rng, [2, 2, 3])
+                    if stacks
+                    else rng.uniform(0.6, 0.98)
+                )
                 product = invent_product(rng, self.art, kind, int(clear * share))
             else:
                 product = product.sibling(rng)
             tall, wide = product.sprite.shape[:2]
-            layers = max(1, int(clear * rng.uniform(0.85, 1) / tall)) if product.kind != "bag" else 1
-            spacing = rng.uniform(-0.2, 0.03) if product.kind == "bag" else log_uniform(rng, 0.02, 0.18) - 0.03
+            layers = (
+                max(1, int(clear * rng.uniform(0.85, 1) / tall)) if product.kind != "bag" else 1
+            )
+            spacing = (
+                rng.uniform(-0.3, 0.03)
+                if product.kind == "bag"
+                else log_uniform(rng, 0.02, 0.18) - 0.03
+            )
+            if rng.random() < 0.25:
+                spacing = min(spacing, -0.02)
             sold_out = rng.random() < emptiness
             for _ in range(pick(rng, [1, 1, 2, 2, 2, 3, 3, 4, 6])):
                 step = wide * (1 + spacing + rng.normal(0, 0.035) * self.untidiness)
@@ -111,11 +134,18 @@ class Bay:
                 else:
                     holes.append([x, x + step])
                 x += step
-        self.gaps += [[max(a, 0), base - tallest, min(b, self.right), base, tier] for a, b in holes if b > 0]
+        self.gaps += [
+            [max(a, 0), base - tallest, min(b, self.right), base, tier] for a, b in holes if b > 0
+        ]
         self._draw_columns(space, columns, tier, top, base)
 
     def _draw_columns(
-        self, space: Array, columns: list[tuple[float, Product, int]], tier: int, top: int, base: int
+        self,
+        space: Array,
+        columns: list[tuple[float, Product, int]],
+        tier: int,
+        top: int,
+        base: int,
     ) -> None:
         rng, shade = self.rng, self.rng.uniform(0.45, 0.9)
         for row in (3, 2, 1):
@@ -145,6 +175,8 @@ class Bay:
                 if product.kind in ("box", "flat"):
                     self._draw_sides(space, pack, left, foot, top)
         for pack, left, y, light in fronts:
+            if rng.random() < self.shadows:
+                paste(space, pack * [0, 0, 0, 0.35], left + 2, y + 1)
             paste(space, pack, left, y, light)
         space *= np.minimum(1, np.linspace(rng.uniform(0.45, 1), 1.6, len(space)))[:, None, None]
 

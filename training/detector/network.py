@@ -1,5 +1,8 @@
 """MobileNetV4-small with a light pyramid, predicting on a grid of 8-pixel cells."""
 
+from collections.abc import Callable
+from typing import Any
+
 import timm
 import torch
 from torch import Tensor, nn
@@ -24,12 +27,16 @@ class Detector(nn.Module):
     def __init__(self, pretrained: bool = False) -> None:
         super().__init__()
         backbone = timm.create_model(BACKBONE, pretrained=pretrained).eval()
-        part = backbone.get_submodule
+        part: Callable[[str], Any] = backbone.get_submodule
         # The first layers cost the most to train and need it least, so they stay as they are.
-        frozen = [("conv_stem", "bn1")] + [(f"blocks.0.{i}.conv", f"blocks.0.{i}.bn1") for i in (0, 1)]
+        frozen = [("conv_stem", "bn1")] + [
+            (f"blocks.0.{i}.conv", f"blocks.0.{i}.bn1") for i in (0, 1)
+        ]
         self.stem = nn.Sequential()
         for conv, norm in frozen:
-            self.stem.append(fuse_conv_bn_eval(part(conv), part(norm))).append(nn.ReLU(inplace=True))
+            self.stem.append(fuse_conv_bn_eval(part(conv), part(norm))).append(
+                nn.ReLU(inplace=True)
+            )
         self.stem.requires_grad_(False)
         self.stages = nn.ModuleList([part("blocks.1"), part("blocks.2"), part("blocks.3")])
         self.from_32 = _conv(128, 96, 1)
@@ -45,5 +52,7 @@ class Detector(nn.Module):
         at_16 = self.stages[1](at_8)
         at_32 = self.stages[2](at_16)
         at_16 = self.at_16(at_16 + functional.interpolate(self.from_32(at_32), scale_factor=2))
-        maps = self.out(self.head(self.from_8(at_8) + functional.interpolate(at_16, scale_factor=2)))
+        maps = self.out(
+            self.head(self.from_8(at_8) + functional.interpolate(at_16, scale_factor=2))
+        )
         return torch.cat([maps[:, :3], 24 * maps[:, EDGES].clamp(max=4).exp()], 1)

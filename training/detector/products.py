@@ -11,16 +11,22 @@ from common.pictures import Array, Rng, log_uniform, pick, resize
 
 # Share of ranges, and the limits of width over height.
 KINDS = {
-    "box": (0.2, 0.45, 1.5),
-    "flat": (0.06, 1.5, 4.0),
-    "can": (0.1, 0.33, 1.2),
-    "bottle": (0.14, 0.22, 0.7),
-    "multipack": (0.04, 0.55, 1.3),
-    "bag": (0.17, 0.5, 1.0),
-    "cutout": (0.21, 0, 0),
-    "photo": (0.08, 0, 0),
+    "box": (0.19, 0.3, 1.5),
+    "flat": (0.07, 1.5, 4.5),
+    "roll": (0.04, 2.0, 5.0),
+    "can": (0.1, 0.25, 1.2),
+    "bottle": (0.11, 0.22, 0.7),
+    "multipack": (0.08, 0.55, 1.5),
+    "bag": (0.18, 0.4, 1.1),
+    "cutout": (0.16, 0, 0),
+    "photo": (0.07, 0, 0),
 }
-SHAPERS = {"can": shapes.can, "bottle": shapes.bottle, "multipack": shapes.multipack}
+SHAPERS = {
+    "roll": shapes.roll,
+    "can": shapes.can,
+    "bottle": shapes.bottle,
+    "multipack": shapes.multipack,
+}
 
 
 @dataclass
@@ -39,6 +45,8 @@ class Product:
         """One pack as it stands: a little turned, leaning or crumpled."""
         is_bag = self.kind == "bag"
         sprite = shapes.crumple(rng, self.sprite) if is_bag else self.sprite
+        if is_bag and rng.random() < 0.4:
+            sprite = resize(sprite, *(sprite.shape[1::-1] * rng.uniform([0.75, 0.82], 1.05)))
         height, width = sprite.shape[:2]
         if self.kind in ("can", "bottle") and rng.random() < 0.3 * untidiness:
             sprite = np.ascontiguousarray(sprite[:, ::-1])
@@ -79,5 +87,12 @@ def invent_product(rng: Rng, art: Art, kind: str, height: int) -> Product:
         ys, xs = np.ogrid[-1 : 1 : front.shape[0] * 1j, -1 : 1 : front.shape[1] * 1j]
         ground = np.clip((xs**4 + ys**4 - rng.uniform(0.15, 0.7)) * 4, 0, 1)[..., None]
         front += (shapes.pack_colour(rng, front) - front) * ground
+    if kind == "box" and rng.random() < 0.2:
+        # A second panel of other art, so that a change of design alone does not split a pack.
+        axis, other = int(rng.random() < 0.3), resize(pick(rng, art.fronts), *front.shape[1::-1])
+        band = int(front.shape[axis] * rng.uniform(0.25, 0.5))
+        front.swapaxes(0, axis)[:band] = other.swapaxes(0, axis)[band : 2 * band]
     shaper = SHAPERS.get(kind, shapes.box)
-    return Product(kind, shaper(rng, front.astype(np.float32), max(9, int(height * aspect)), height))
+    return Product(
+        kind, shaper(rng, front.astype(np.float32), max(9, int(height * aspect)), height)
+    )

@@ -15,7 +15,12 @@ from detector.scenery import not_a_shelf
 
 def _rects(boxes: list[list[float]], width: int, height: int) -> list[dict[str, float]]:
     return [
-        {"x": b[0] / width, "y": b[1] / height, "w": (b[2] - b[0]) / width, "h": (b[3] - b[1]) / height}
+        {
+            "x": b[0] / width,
+            "y": b[1] / height,
+            "w": (b[2] - b[0]) / width,
+            "h": (b[3] - b[1]) / height,
+        }
         | ({"tier": b[4]} if len(b) > 4 else {})
         for b in boxes
     ]
@@ -23,7 +28,7 @@ def _rects(boxes: list[list[float]], width: int, height: int) -> list[dict[str, 
 
 def render(rng: Rng, art: Art, width: int, height: int) -> tuple[Array, dict[str, object]]:
     bay = Bay(rng, art, width, height, pitch=rng.uniform(95, 150))
-    if rng.random() < 0.05:
+    if rng.random() < 0.06:
         bay.canvas = not_a_shelf(rng, art, width, height)
     else:
         bay.draw()
@@ -44,7 +49,9 @@ def main() -> None:
     parser.add_argument("out", type=Path)
     parser.add_argument("--count", type=int, default=6000)
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--size", type=int, nargs=2, default=[576, 448], metavar=("WIDTH", "HEIGHT"))
+    parser.add_argument(
+        "--size", type=int, nargs=2, default=[576, 448], metavar=("WIDTH", "HEIGHT")
+    )
     args = parser.parse_args()
     cv2.setNumThreads(1)
     rng, art = np.random.default_rng(args.seed), load_art(args.data)

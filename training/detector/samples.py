@@ -1,6 +1,7 @@
 """Cuts randomly framed, tilted and lit crops from labelled shelves."""
 
 from functools import cache
+from itertools import pairwise
 from pathlib import Path
 
 import cv2
@@ -28,12 +29,26 @@ def _move(points: Array, view: Array) -> Array:
 
 def _move_boxes(boxes: Array, view: Array) -> Array:
     """Bounds points near the corners, as packs are rounder than their boxes."""
-    ring = np.array([[0, 0.2], [0, 0.8], [1, 0.2], [1, 0.8], [0.2, 0], [0.8, 0], [0.2, 1], [0.8, 1]])
+    ring = np.array(
+        [[0, 0.2], [0, 0.8], [1, 0.2], [1, 0.8], [0.2, 0], [0.8, 0], [0.2, 1], [0.8, 1]]
+    )
     points = _move(boxes[:, None, :2] + ring * (boxes[:, None, 2:] - boxes[:, None, :2]), view)
     return np.concatenate([points.min(1), points.max(1) + 1e-3], 1)
 
 
-def _frame(rng: Rng, shelf: Shelf, source: Array, size: tuple[int, int]) -> tuple[Array, float, float]:
+def _sliced(boxes: Array) -> Array:
+    """Cuts boxes into upright slices, so that a long one can follow a tilted shelf."""
+    slices = [
+        [left, y0, right, y1]
+        for x0, y0, x1, y1 in boxes
+        for left, right in pairwise(np.linspace(x0, x1, 2 + int(abs(x1 - x0) * 8)))
+    ]
+    return np.reshape(slices, (-1, 4))
+
+
+def _frame(
+    rng: Rng, shelf: Shelf, source: Array, size: tuple[int, int]
+) -> tuple[Array, float, float]:
     """Picks a crop's centre, its scale and how far it may tilt. A wide crop frames one tier."""
     boxes = shelf.facings * np.tile(source, 2)
     if not len(boxes):
@@ -89,12 +104,14 @@ def sample(rng: Rng, shelf: Shelf, size: tuple[int, int]) -> tuple[Array, Array]
         crop = np.ascontiguousarray(crop[..., rng.permutation(3)])
 
     inside = shelf.facings.clip(0, 1)
-    seen = np.prod(inside[:, 2:] - inside[:, :2], 1) / np.prod(shelf.facings[:, 2:] - shelf.facings[:, :2], 1)
+    seen = np.prod(inside[:, 2:] - inside[:, :2], 1) / np.prod(
+        shelf.facings[:, 2:] - shelf.facings[:, :2], 1
+    )
     lines = lines_under(shelf) if shelf.lines is None else shelf.lines
     targets = build_targets(
         size,
         facings=_move_boxes(inside[seen >= 0.5], view),
-        gaps=None if shelf.gaps is None else _move_boxes(shelf.gaps.clip(0, 1), view),
+        gaps=None if shelf.gaps is None else _move_boxes(_sliced(shelf.gaps.clip(0, 1)), view),
         ignore=_move_boxes(np.vstack([shelf.ignore, inside[(seen > 0.25) & (seen < 0.5)]]), view),
         lines=_move(lines[lines[:, 1] < 1].reshape(-1, 2, 2), view).reshape(-1, 4),
         exact=is_rendered,

@@ -18,7 +18,9 @@ def fixture_colour(rng: Rng) -> Array:
 def panel(rng: Rng, width: int, height: int) -> Array:
     """A back wall or floor: plain, pegboard, slats, wire or tiles."""
     colour = fixture_colour(rng)
-    wall = (colour * (1 + 0.1 * smooth_noise(rng, width, height, 5))[..., None]).astype(np.float32)
+    wall: Array = (colour * (1 + 0.1 * smooth_noise(rng, width, height, 5))[..., None]).astype(
+        np.float32
+    )
     pattern, step = rng.random(), int(log_uniform(rng, 5, 40))
     ink = colour * rng.uniform(0.2, 0.7) if colour.mean() > 70 else colour + rng.uniform(10, 90)
     if pattern < 0.3:
@@ -36,7 +38,9 @@ def panel(rng: Rng, width: int, height: int) -> Array:
 
 def sign(rng: Rng, art: Art, width: int, height: int, with_packs: bool = False) -> Array:
     """A price card or a poster, whose pictured packs are not facings."""
-    paper = pick(rng, [[245, 245, 240], [245, 220, 40], [215, 35, 35], list(rng.uniform(0, 255, 3))])
+    paper = pick(
+        rng, [[245, 245, 240], [245, 220, 40], [215, 35, 35], list(rng.uniform(0, 255, 3))]
+    )
     card = np.full((height, width, 3), paper, np.uint8)
     for row in range(int(rng.integers(2, 5))):
         text = "".join(rng.choice(list("0123456789$%xSALEOFR "), int(rng.integers(3, 9))))
@@ -80,13 +84,22 @@ def draw_guard(canvas: Array, base: int, height: int, step: int, colour: Array) 
 
 
 def not_a_shelf(rng: Rng, art: Art, width: int, height: int) -> Array:
-    """Walls, floors, signs, blobs and blurred close-ups."""
+    """Walls, floors, pages, signs, blobs and blurred close-ups."""
     canvas = panel(rng, width, height)
     if rng.random() < 0.5:
         front = pick(rng, art.fronts)
         y, x = (int(rng.integers(side * 3 // 4)) for side in front.shape[:2])
         patch = front[y : y + len(front) // 4, x : x + front.shape[1] // 4]
         canvas = resize(patch, width, height).astype(np.float32)
+    elif rng.random() < 0.5:
+        page, size = (
+            np.full((height, width, 3), rng.uniform(170, 255), np.uint8),
+            log_uniform(rng, 0.4, 2.5),
+        )
+        for y in range(0, height, int(size * rng.uniform(28, 45))):
+            text = "".join(rng.choice(list("aeioustnrlmdhgpEST0123      "), 90))
+            cv2.putText(page, text, (10, y), 0, size, (30, 30, 30), int(size) + 1)
+        return page.astype(np.float32)
     for _ in range(int(rng.integers(0, 14))):
         x, y = int(rng.integers(width)), int(rng.integers(height))
         w, h = (int(log_uniform(rng, 10, 220)) for _ in range(2))
@@ -100,5 +113,7 @@ def not_a_shelf(rng: Rng, art: Art, width: int, height: int) -> Array:
         else:
             cv2.line(canvas, (x, y), (int(rng.integers(width)), h), colour, w // 20 + 1)
     for cells in (12, 50, 150):
-        canvas *= 1 + log_uniform(rng, 0.005, 0.2) * smooth_noise(rng, width, height, cells)[..., None]
+        canvas *= (
+            1 + log_uniform(rng, 0.005, 0.2) * smooth_noise(rng, width, height, cells)[..., None]
+        )
     return canvas

@@ -36,7 +36,12 @@ def lines_under(shelf: Shelf) -> Array:
 
 
 def build_targets(
-    size: tuple[int, int], facings: Array, gaps: Array | None, ignore: Array, lines: Array, exact: bool
+    size: tuple[int, int],
+    facings: Array,
+    gaps: Array | None,
+    ignore: Array,
+    lines: Array,
+    exact: bool,
 ) -> Array:
     """Labels are in the crop's pixels. `exact` says that they show every shelf line."""
     width, height = size

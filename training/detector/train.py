@@ -5,6 +5,7 @@ import copy
 import math
 import time
 from pathlib import Path
+from typing import Any
 
 import cv2
 import numpy as np
@@ -25,23 +26,35 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("out", type=Path, help="checkpoint to write")
     parser.add_argument(
-        "--shelves", nargs=2, action="append", required=True, metavar=("LABELS", "SHARE"),
+        "--shelves",
+        nargs=2,
+        action="append",
+        required=True,
+        metavar=("LABELS", "SHARE"),
         help="a shelves.json and its share of each batch; repeat for each source",
     )
     parser.add_argument("--minutes", type=float, required=True)
-    parser.add_argument("--rate", type=float, nargs=2, default=[1.5e-3, 2e-5], metavar=("FIRST", "LAST"))
+    parser.add_argument(
+        "--rate", type=float, nargs=2, default=[1.5e-3, 2e-5], metavar=("FIRST", "LAST")
+    )
     parser.add_argument("--resume", type=Path, help="checkpoint to start from")
-    parser.add_argument("--with-validation", action="store_true", help="also train on held-out fixtures")
+    parser.add_argument(
+        "--with-validation", action="store_true", help="also train on held-out fixtures"
+    )
     parser.add_argument("--threads", type=int, default=1)
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
 
-def draw_batch(rng: Rng, sources: list[list[Shelf]], shares: list[float]) -> tuple[torch.Tensor, torch.Tensor]:
+def draw_batch(
+    rng: Rng, sources: list[list[Shelf]], shares: list[float]
+) -> tuple[torch.Tensor, torch.Tensor]:
     size = pick(rng, CROPS)
     chosen = rng.choice(len(sources), BATCH, p=np.divide(shares, sum(shares)))
     crops, targets = zip(*(sample(rng, pick(rng, sources[i]), size) for i in chosen), strict=True)
-    return torch.from_numpy(np.stack(crops)).permute(0, 3, 1, 2).float(), torch.from_numpy(np.stack(targets))
+    return torch.from_numpy(np.stack(crops)).permute(0, 3, 1, 2).float(), torch.from_numpy(
+        np.stack(targets)
+    )
 
 
 def main() -> None:
@@ -52,7 +65,11 @@ def main() -> None:
     cv2.setNumThreads(1)
     rng = np.random.default_rng(args.seed)
     sources = [
-        [shelf for shelf in read_shelves(Path(labels)) if args.with_validation or not shelf.held_out]
+        [
+            shelf
+            for shelf in read_shelves(Path(labels))
+            if args.with_validation or not shelf.held_out
+        ]
         for labels, _ in args.shelves
     ]
     shares = [float(share) for _, share in args.shelves]
@@ -95,11 +112,17 @@ def main() -> None:
 
         progress = (time.monotonic() - start) / (60 * args.minutes)
         if progress >= 1 or time.monotonic() - saved_at > SAVE_EVERY_S:
-            parts = {"model": model, "average": average, "optimiser": optimiser}
+            parts: dict[str, Any] = {"model": model, "average": average, "optimiser": optimiser}
             partial = args.out.with_suffix(".partial")
-            torch.save({name: part.state_dict() for name, part in parts.items()} | {"step": step}, partial)
+            torch.save(
+                {name: part.state_dict() for name, part in parts.items()} | {"step": step}, partial
+            )
             partial.replace(args.out)
-            print(f"{progress:.0%} step {step}", torch.stack(recent).mean(0).numpy().round(3), flush=True)
+            print(
+                f"{progress:.0%} step {step}",
+                torch.stack(recent).mean(0).numpy().round(3),
+                flush=True,
+            )
             recent, saved_at = [], time.monotonic()
 
 

@@ -12,7 +12,8 @@ export const { Tensor } = ort;
 export type Tensor = OrtTensor;
 export type Session = InferenceSession;
 
-const MODELS = new URL('../models/', import.meta.url);
+// This path is right from the source and from the packaged bundle in backend/dist.
+const MODELS = new URL('../../vision/models/', import.meta.url);
 const DEFAULT_THREADS = Math.min(4, availableParallelism());
 
 export const modelPath = (fileName: string): string => fileURLToPath(new URL(fileName, MODELS));

@@ -1,4 +1,5 @@
-import type { Gap, UnreadableRegion } from '@shelf-audit/core';
+import { area, coveredShare, type Gap, type UnreadableRegion } from '@shelf-audit/core';
+import { sumBy } from 'es-toolkit';
 import { detect } from './detection/detect';
 import type { Detection } from './detection/network';
 import { findGaps } from './layout/gaps';
@@ -24,18 +25,30 @@ const NO_SHELF = {
   other: 'No shelf found in the photo.',
 };
 
+const SURE = 0.65;
+/** The share of the photo that sure facings and gaps must fill. */
+const MIN_SHELF_SHARE = 0.04;
+
+/** Many pictures hold one thing that could be a pack. A shelf has several, or empty positions. */
+function showsShelf(facings: Detection[], gaps: Gap[]): boolean {
+  const sure = facings.filter(({ confidence }) => confidence >= SURE);
+  const positions = sure.length + sumBy(gaps, (gap) => gap.facings);
+  return positions >= 2 && sumBy([...sure, ...gaps], area) >= MIN_SHELF_SHARE;
+}
+
 export async function surveyShelf(detector: Session, raster: Raster): Promise<Survey> {
   const sighting = await detect(detector, raster);
   const tiers = findTiers(sighting);
   const gaps = findGaps(tiers, sighting.gap);
-  if (sighting.facings.length === 0 && gaps.length === 0)
+  if (!showsShelf(sighting.facings, gaps))
     throw new PhotoError('no_shelf', NO_SHELF[(await overallFault(raster)) ?? 'other']);
+  const unreadable = await findUnreadable(raster, tiers, gaps);
   return {
     tierCount: tiers.length,
     facings: tiers.flatMap(({ facings }, index) =>
       facings.map((box) => ({ ...box, tier: index + 1 })),
     ),
-    gaps,
-    unreadable: await findUnreadable(raster, tiers, gaps),
+    gaps: gaps.filter((gap) => sumBy(unreadable, (region) => coveredShare(gap, region)) < 0.5),
+    unreadable,
   };
 }

@@ -19,6 +19,7 @@ const EMPTY_BETWEEN = 0.3;
 const EMPTY_ELSEWHERE = 0.45;
 /** The narrowest gap, in widths of the packs beside it. */
 const MIN_WIDTH = 0.65;
+const PACK_SPACING = 1.08;
 /** Grid cells that a pack is taken to span when the photo shows none. */
 const UNSEEN_PACK = { columns: 6, rows: 8 };
 
@@ -83,7 +84,7 @@ export function findGaps(tiers: Tier[], map: Heatmap): Gap[] {
         .map(({ from, to }): Gap => {
           const base = heightAt(tier.line, (from + to) / 2);
           const y = clamp(base - height, 0, 1);
-          const facings = Math.max(1, Math.round((to - from) / packWidth));
+          const facings = Math.max(1, Math.round((to - from) / (PACK_SPACING * packWidth)));
           return { x: from, y, w: to - from, h: clamp(base, 0, 1) - y, tier: index + 1, facings };
         })
         .filter(({ h }) => h > height / 2);

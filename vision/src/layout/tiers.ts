@@ -14,6 +14,8 @@ export interface Tier {
 /** Packs on top of other packs are a new tier only if the shelf between them is this clear. */
 const CLEAR_SHELF = 0.4;
 const EMPTY_SPACE = 0.4;
+/** A line with less than this share of the best line's support may be a stray. */
+const MINOR_SUPPORT = 0.35;
 
 export const middleX = (box: Rect): number => box.x + box.w / 2;
 
@@ -28,8 +30,17 @@ function restsOn(upper: Rect, lower: Rect): boolean {
   return shared > 0.3 * Math.min(upper.w, lower.w) && space > -0.5 && space < 0.2;
 }
 
+function closestPitch(lines: Line[]): number {
+  const heights = lines.map(({ y }) => y).sort((a, b) => a - b);
+  return lines.length < 2 ? 0 : Math.min(...heights.slice(1).map((y, at) => y - heights[at]));
+}
+
 /** The lines that packs stand on. Others are seams in stacks, or belong to the next bay. */
-function stockedLines(lines: Line[], { facings, line: map }: Sighting, stacked: Set<Rect>): Line[] {
+function stockedLines(
+  lines: TracedLine[],
+  { facings, line: map }: Sighting,
+  stacked: Set<Rect>,
+): Line[] {
   const accepted: Line[] = [];
   const placed = new Set<Rect>();
   for (const line of lines) {
@@ -45,9 +56,12 @@ function stockedLines(lines: Line[], { facings, line: map }: Sighting, stacked: 
     if (clarity < CLEAR_SHELF && free.length < Math.max(2, 0.6 * standing.length)) continue;
 
     const [x, height] = [meanBy(standing, middleX), medianBy(standing, (box) => box.h)];
+    // A short stretch of shelf is a tier only where the bay has room for one more.
+    const isMinor = line.support < MINOR_SUPPORT * lines[0].support;
+    const room = Math.max(0.7 * height, isMinor ? 0.7 * closestPitch(accepted) : 0);
     const isBeside = (other: Line) => {
       const drop = (at: number) => heightAt(other, at) - heightAt(line, at);
-      return Math.abs(drop(x)) < 0.7 * height || drop(0.2) * drop(0.8) < 0;
+      return Math.abs(drop(x)) < room || drop(0.2) * drop(0.8) < 0;
     };
     if (accepted.some(isBeside)) continue;
     accepted.push(line);
@@ -63,7 +77,7 @@ function withEmptyLines(stocked: Line[], traced: TracedLine[], sighting: Sightin
   const longest = Math.max(0.5, ...traced.map(({ support }) => support));
   const lines = [...stocked];
   for (const line of traced) {
-    if (line.support < 0.35 * longest) continue;
+    if (line.support < MINOR_SUPPORT * longest) continue;
     const nearest = (x: number) =>
       Math.min(...lines.map((other) => Math.abs(heightAt(other, x) - heightAt(line, x))));
     if (Math.min(nearest(0.25), nearest(0.5), nearest(0.75)) < 0.9 * packHeight) continue;

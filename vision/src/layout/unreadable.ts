@@ -19,6 +19,8 @@ const GLARE_LEVEL = 232;
 const BLUR_RATIO = 0.29;
 /** A patch with less change than this is plain, not blurred. */
 const MIN_DETAIL = 4;
+/** In heights of a pack. */
+const RAIL_HEIGHT = 0.12;
 const GRID = 4;
 
 function faultOf({ data, width, height }: Grey, patch: Rect): Cause | undefined {
@@ -71,10 +73,13 @@ export async function findUnreadable(
       const base = heightAt(line, x + w / 2);
       const y = clamp(base - height, 0, 1);
       const patch = { x, y, w, h: clamp(base, 0, 1) - y };
-      const share = (boxes: Rect[]) => sumBy(boxes, (box) => coveredShare(patch, box));
-      const cause = share(gaps) < 0.5 ? faultOf(grey, patch) : undefined;
+      const cause = faultOf(grey, patch);
+      const holds = (boxes: Rect[]) => sumBy(boxes, (box) => coveredShare(patch, box)) > 0.5;
       // A black or white pack that was found is not a fault of the photo.
-      if (!cause || (cause !== 'blur' && share(own) > 0.5)) continue;
+      if (!cause || (cause !== 'blur' && holds(own))) continue;
+      // Nor is the dark or soft back of an empty slot, as long as the rail before it is clear.
+      const rail = { x, y: patch.y + patch.h, w, h: RAIL_HEIGHT * height };
+      if (holds(gaps) && faultOf(grey, rail) !== cause) continue;
       const run = runs.at(-1);
       if (run?.cause === cause && run.last === index - 1)
         Object.assign(run, { last: index, w: x + w - run.x });
