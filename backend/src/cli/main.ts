@@ -41,7 +41,13 @@ program
   .argument('<name>', "the organisation's name")
   .requiredOption('--admin-email <email>', 'what the administrator signs in with')
   .option('--admin-name <name>', "the administrator's name", 'Administrator')
-  .action(async (name, options) => (await import('./create-org')).createOrg(name, options));
+  .action(async (name, options) => (await import('./accounts')).createOrg(name, options));
+
+program
+  .command('set-password')
+  .description("set a user's password to NEW_PASSWORD, or else a random one")
+  .argument('<email>')
+  .action(async (email) => (await import('./accounts')).setPassword(email));
 
 program
   .command('backup')

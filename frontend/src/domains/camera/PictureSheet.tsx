@@ -14,7 +14,6 @@ import {
   Tappable,
 } from '@/components/ui';
 import { queueCapture } from '@/domains/outbox';
-import { useUser } from '@/services/account';
 import { api, http, toFailure, unreachable } from '@/services/api';
 import { keys } from '@/services/cache';
 import { keptFiles } from '@/services/device/keptFiles';
@@ -82,9 +81,8 @@ interface Props {
   onClose(): void;
 }
 
-/** The way to a verdict without a camera or a position. Its audits are marked as not taken live. */
+/** The demo's way to a verdict without a camera or a position. Its audits are marked as not taken live. */
 export function PictureSheet({ subject, planogramId, onSaved, onClose }: Props) {
-  const { demo } = useUser();
   const { colors } = useLook();
   const pressed = useRef(false);
   const saving = useMutation({
@@ -136,9 +134,7 @@ export function PictureSheet({ subject, planogramId, onSaved, onClose }: Props) 
         variant="outline"
         onPress={() => choose(pickPicture)}
       />
-      {demo && (
-        <SampleShelves planogramId={planogramId} onChoose={(url) => choose(sampleAt(url))} />
-      )}
+      <SampleShelves planogramId={planogramId} onChoose={(url) => choose(sampleAt(url))} />
     </Sheet>
   );
 }
