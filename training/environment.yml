@@ -11,3 +11,4 @@ dependencies:
   - py-opencv=5
   - ruff
   - mypy
+  - transformers

@@ -1,6 +1,7 @@
 import { area, coveredShare, type Gap, type UnreadableRegion } from '@shelf-audit/core';
 import { sumBy } from 'es-toolkit';
 import { detect } from './detection/detect';
+import { isSure } from './detection/merge';
 import type { Detection } from './detection/network';
 import { findGaps } from './layout/gaps';
 import { findTiers } from './layout/tiers';
@@ -25,13 +26,12 @@ const NO_SHELF = {
   other: 'No shelf found in the photo.',
 };
 
-const SURE = 0.65;
 /** The share of the photo that sure facings and gaps must fill. */
 const MIN_SHELF_SHARE = 0.04;
 
 /** Many pictures hold one thing that could be a pack. A shelf has several, or empty positions. */
 function showsShelf(facings: Detection[], gaps: Gap[]): boolean {
-  const sure = facings.filter(({ confidence }) => confidence >= SURE);
+  const sure = facings.filter(isSure);
   const positions = sure.length + sumBy(gaps, (gap) => gap.facings);
   return positions >= 2 && sumBy([...sure, ...gaps], area) >= MIN_SHELF_SHARE;
 }

@@ -6,7 +6,9 @@ const SAME_FACING_IOU = 0.5;
 /** A box with this share of its area already taken by better boxes is a part or a duplicate. */
 const TAKEN_SHARE = 0.65;
 /** The network's score at which F1 peaks on the validation photos. It becomes confidence 0.5. */
-const BEST_SCORE = 0.45;
+const BEST_SCORE = 0.36;
+
+export const isSure = ({ confidence }: Detection): boolean => confidence >= 0.68;
 
 interface Cluster {
   members: Detection[];

@@ -15,8 +15,10 @@ interface Opening extends Span {
 }
 
 /** Between two facings there surely is shelf, so less evidence is needed than at a tier's end. */
-const EMPTY_BETWEEN = 0.3;
-const EMPTY_ELSEWHERE = 0.45;
+const EMPTY_BETWEEN = 0.2;
+const EMPTY_ELSEWHERE = 0.5;
+/** Where an empty stretch starts and ends. */
+const EMPTY_EDGE = 0.3;
 /** The narrowest gap, in widths of the packs beside it. */
 const MIN_WIDTH = 0.65;
 const PACK_SPACING = 1.08;
@@ -48,7 +50,7 @@ function emptySpans(opening: Opening, line: Line, height: number, map: Heatmap):
 
   const spans: Span[] = [];
   for (let start = 0, end = 0; start < steps; start = ++end) {
-    while (emptiness[end] > EMPTY_BETWEEN) end++;
+    while (emptiness[end] > EMPTY_EDGE) end++;
     if (end > start && mean(emptiness.slice(start, end)) > EMPTY_ELSEWHERE)
       spans.push({ from: start <= 1 ? from : xAt(start), to: end >= steps - 1 ? to : xAt(end) });
   }

@@ -57,6 +57,11 @@ it('gives no tier of its own to a pack of the next bay', () => {
   expect(counts([...ON_ROWS, neighbour], ROWS)).toHaveLength(3);
 });
 
+it('does not let a faint box on the header sign become tier 1', () => {
+  const onSign = [0.3, 0.4].map((x) => ({ x, y: 0.01, w: 0.09, h: 0.06, confidence: 0.55 }));
+  expect(counts([...ON_ROWS, ...onSign], [{ y: 0.07, slope: 0 }, ...ROWS])).toEqual([10, 10, 10]);
+});
+
 it('keeps a stack together when its shelf is below the picture', () => {
   expect(counts(packsOn({ y: 1, slope: 0 }, 0.45, 2), [])).toEqual([20]);
 });

@@ -1,7 +1,8 @@
 import { bottom, right, type Rect } from '@shelf-audit/core';
-import { meanBy, median, medianBy, range, sumBy } from 'es-toolkit';
+import { dropRightWhile, dropWhile, meanBy, median, medianBy, range, sumBy } from 'es-toolkit';
 import type { Sighting } from '../detection/detect';
 import { heatAt } from '../detection/heatmap';
+import { isSure } from '../detection/merge';
 import type { Detection } from '../detection/network';
 import { heightAt, ridgePoints, traceLines, type Line, type Point, type TracedLine } from './lines';
 
@@ -14,6 +15,7 @@ export interface Tier {
 /** Packs on top of other packs are a new tier only if the shelf between them is this clear. */
 const CLEAR_SHELF = 0.4;
 const EMPTY_SPACE = 0.4;
+const MAX_STRAYS = 4;
 /** A line with less than this share of the best line's support may be a stray. */
 const MINOR_SUPPORT = 0.35;
 
@@ -93,6 +95,10 @@ function withEmptyLines(stocked: Line[], traced: TracedLine[], sighting: Sightin
   return lines;
 }
 
+/** A few faint boxes above or below the bay are a header sign or things on the floor. */
+const isStray = ({ facings }: Tier) =>
+  facings.length > 0 && facings.length <= MAX_STRAYS && !facings.some(isSure);
+
 /** Sorts facings into tiers, top first. Tiers may tilt, converge or be empty. */
 export function findTiers(sighting: Sighting): Tier[] {
   const { facings, line: map } = sighting;
@@ -116,5 +122,5 @@ export function findTiers(sighting: Sighting): Tier[] {
     tiers.push({ line: { y, slope }, facings: belowAll });
   }
   for (const tier of tiers) tier.facings.sort((a, b) => a.x - b.x);
-  return tiers;
+  return dropRightWhile(dropWhile(tiers, isStray), isStray);
 }
