@@ -29,7 +29,7 @@ export interface Evidence {
 }
 
 const REFERENCES_COMPARED = 8;
-const LEAST_COMPARED = 4;
+const PICTURES_PER_SKU = 2;
 /** A reference this much less alike than the nearest is not worth comparing. */
 const OUT_OF_THE_RUNNING = 0.2;
 const SKUS_KEPT = 4;
@@ -40,25 +40,44 @@ const LEAST_PEER_LIKENESS = 0.5;
 
 const strength = ({ logOdds, detail }: Comparison) => logOdds + 12 * detail;
 
-/** The `count` looks most like this one, nearest first. */
-function nearest(look: Look, others: Look[], count: number) {
-  const found: { index: number; likeness: number }[] = [];
+interface Near<Other> {
+  other: Other;
+  index: number;
+  likeness: number;
+}
+
+/** The `count` looks most like this one, nearest first, of those that `thin` lets through. */
+function nearest<Other extends Look>(
+  look: Look,
+  others: Other[],
+  count: number,
+  thin = (found: Near<Other>[]) => found,
+) {
+  let found: Near<Other>[] = [];
   others.forEach((other, index) => {
     const alike = likeness(look, other);
     if (other === look || alike <= (found[count - 1]?.likeness ?? -Infinity)) return;
-    found[Math.min(found.length, count - 1)] = { index, likeness: alike };
-    found.sort((a, b) => b.likeness - a.likeness);
+    found.push({ other, index, likeness: alike });
+    found = thin(found.sort((a, b) => b.likeness - a.likeness)).slice(0, count);
   });
   return found;
 }
 
-const shortlist = (facing: Look, references: Reference[]): Reference[] =>
-  nearest(facing, references, REFERENCES_COMPARED)
-    .filter(
-      (one, rank, [first]) =>
-        rank < LEAST_COMPARED || one.likeness > first.likeness - OUT_OF_THE_RUNNING,
-    )
-    .map(({ index }) => references[index]);
+/** A SKU with many pictures must not crowd out a sibling that has only one. */
+const fewPerSku = (found: Near<Reference>[]) =>
+  found.filter(
+    ({ other }, rank) =>
+      found.slice(0, rank).filter((one) => one.other.skuId === other.skuId).length <
+      PICTURES_PER_SKU,
+  );
+
+export function shortlist(facing: Look, references: Reference[]): Reference[] {
+  const found = nearest(facing, references, REFERENCES_COMPARED, fewPerSku);
+  const always = uniqBy(found, ({ other }) => other.skuId).slice(0, SKUS_KEPT);
+  return found
+    .filter((one) => always.includes(one) || one.likeness > found[0].likeness - OUT_OF_THE_RUNNING)
+    .map(({ other }) => other);
+}
 
 /** Compares the pairs of all facings in one go, as threads pay off only on full batches. */
 async function compareEach(networks: Networks, pairs: [Look, Look][][]): Promise<Comparison[][]> {
@@ -106,7 +125,7 @@ async function findPeers(networks: Networks, facings: SeenFacing[]): Promise<Pee
   );
   const comparisons = await compareEach(
     networks,
-    alike.map((others, i) => others.map(({ index }) => [facings[i], facings[index]])),
+    alike.map((others, i) => others.map(({ other }) => [facings[i], other])),
   );
   return alike.map((others, i) =>
     others.map(({ index }, rank) => ({ index, logOdds: comparisons[i][rank].logOdds })),
