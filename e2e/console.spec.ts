@@ -98,9 +98,8 @@ test('an expired token is renewed, and an ended sign-in returns to its page', as
   await spoil('accessToken');
   await openSection(page, 'Stores');
   await expect(page.getByRole('row').nth(1)).toContainText(/\w/);
-  await page.waitForLoadState('networkidle');
   await spoil('accessToken', 'refreshToken');
-  await openSection(page, 'Users');
+  await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
 

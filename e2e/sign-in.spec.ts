@@ -81,8 +81,10 @@ test('a deactivated rep returns to sign-in, and their records leave the device',
   await signIn(page, email);
   await expect.poll(stored).toContain(visit.id);
 
+  // Away from the app, so that a prefetch does not meet the refusal first.
+  await page.goto('/health');
   await admin.call(`PUT /admin/users/${api.user.id}/archived`, { archived: true });
-  await page.reload();
+  await page.goto('/app/');
 
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   await expect.poll(stored).not.toMatch(new RegExp(`${visit.id}|refreshToken|salt`));
