@@ -22,8 +22,23 @@ async function readHeader(photo: Buffer): Promise<Metadata> {
   }
 }
 
+/** A HEIC is a chain of boxes that each start with their length. `mdat` holds the pixels. */
+function lacksPixelData(heic: Buffer): boolean {
+  let at = 0;
+  while (at + 16 <= heic.length) {
+    const stated = heic.readUInt32BE(at);
+    const length = stated === 1 ? Number(heic.readBigUInt64BE(at + 8)) : stated;
+    if (length === 0) return false;
+    if (heic.toString('latin1', at + 4, at + 8) === 'mdat') return at + length > heic.length;
+    at += length;
+  }
+  return true;
+}
+
 /** sharp reads a HEIC's header but not its pixels. The decoder applies the rotation. */
 async function openHeic(photo: Buffer): Promise<Sharp> {
+  // The decoder would leave missing tiles blank, without an error.
+  if (lacksPixelData(photo)) throw damagedPhoto();
   const { default: decode } = await import('heic-decode');
   const { data, width, height } = await decode({ buffer: photo }).catch((cause: unknown) => {
     throw damagedPhoto(cause);

@@ -13,5 +13,5 @@ export class PhotoError extends Error {
   }
 }
 
-export const damagedPhoto = (cause: unknown): PhotoError =>
+export const damagedPhoto = (cause?: unknown): PhotoError =>
   new PhotoError('unreadable', 'The photo is damaged or incomplete.', { cause });

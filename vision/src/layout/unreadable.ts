@@ -77,9 +77,9 @@ export async function findUnreadable(
       const holds = (boxes: Rect[]) => sumBy(boxes, (box) => coveredShare(patch, box)) > 0.5;
       // A black or white pack that was found is not a fault of the photo.
       if (!cause || (cause !== 'blur' && holds(own))) continue;
-      // Nor is the dark or soft back of an empty slot, as long as the rail before it is clear.
+      // Nor is the soft back of an empty slot, or a dark or bright one behind a clear rail.
       const rail = { x, y: patch.y + patch.h, w, h: RAIL_HEIGHT * height };
-      if (holds(gaps) && faultOf(grey, rail) !== cause) continue;
+      if (holds(gaps) && (cause === 'blur' || faultOf(grey, rail) !== cause)) continue;
       const run = runs.at(-1);
       if (run?.cause === cause && run.last === index - 1)
         Object.assign(run, { last: index, w: x + w - run.x });
