@@ -1,7 +1,22 @@
 #!/bin/sh
 # Scores `analyse` on the labelled photos in $1, and fails under the floors.
+# They sit just below the model card's figures, as processors round differently.
 set -eu
 measure=$1
 score() { node "$measure/../../tools/score.mjs" --data "$measure" "$@"; }
 
-score --require 'facingF1>=85,skuF1>=75'
+score --require 'facingF1>=95,tier>=98,skuTop1>=92,skuF1>=89,falseMissing<=9,phantomSku<=4,falseFail<=38,sosError<=4,gapF1>=80'
+score cooler --require 'skuF1>=93'
+score --hide-skus --require 'unknownKept>=55'
+for light in dim warm cold uneven; do score --light $light --require 'skuF1>=88'; done
+score --light glare --require 'skuF1>=87'
+
+crackers() {
+  npm run -s cli -- analyse "$measure/crackers/photos/bay.jpg" --catalog "$measure/crackers/catalog" \
+    --planogram "$measure/crackers/planogram-$1.csv" --json |
+    node -p 'const { verdict, lines } = JSON.parse(fs.readFileSync(0));
+      [verdict, ...lines.filter((line) => line.status === "missing").map((line) => line.sku)].join(" ")'
+}
+set -x
+test "$(crackers met)" = 'pass'
+test "$(crackers out-of-stock)" = 'fail oat-yoghurt'
