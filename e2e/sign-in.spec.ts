@@ -56,6 +56,8 @@ test('an expired token is renewed once, unnoticed', async ({ page }) => {
   const { email } = await arrangeVisit();
   await signIn(page, email);
   await expect(page.getByTestId('visit')).toBeVisible();
+  // Away from the app, so that its prefetch is not taken for the next launch's.
+  await page.goto('/health');
   await page.evaluate(() => {
     const account = JSON.parse(localStorage['account.v1']);
     localStorage['account.v1'] = JSON.stringify({ ...account, accessToken: 'expired' });
@@ -66,7 +68,7 @@ test('an expired token is renewed once, unnoticed', async ({ page }) => {
   const listed = page.waitForResponse(
     (reply) => reply.url().includes('/filter-choices') && reply.ok(),
   );
-  await page.reload();
+  await page.goto('/app/');
   await listed;
 
   await expect(page.getByTestId('visit')).toBeVisible();
