@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -53,6 +53,10 @@ beforeAll(async () => {
   await writeFile(at('catalog', 'skus.csv'), stringify(skus, { header: true }));
   await writeFile(at('plan.csv'), stringify(plannedFacings(BREAKFAST_BAY), { header: true }));
   await writeFile(at('typo.csv'), 'code,tier,facings\nnope,1,2');
+  const heic = await readFile(
+    new URL('../../../vision/src/testing/sideways.heic', import.meta.url),
+  );
+  await writeFile(at('damaged.heic'), heic.fill(0, heic.indexOf('mdat') + 4));
   const bays = { full: BREAKFAST_BAY, sold: sellFrom(BREAKFAST_BAY, [SOLD_OUT, 3]) };
   for (const [name, bay] of Object.entries(bays))
     await writeFile(at(`${name}.jpg`), (await drawShelf(bay, { longEdgePx: 1500 })).photo);
@@ -97,6 +101,7 @@ test('the table gives the verdict and the fix in words', async () => {
 test.each([
   [['absent.jpg'], /absent\.jpg: no such file/],
   [['plan.csv'], /plan\.csv: .*(picture|photo)/],
+  [['damaged.heic', '--json'], /damaged\.heic: .*damaged/],
   [['full.jpg', '--planogram', 'typo.csv'], /typo\.csv: row 2: .*"nope"/],
   [['full.jpg', '--threshold', '120'], /--threshold: "120"/],
 ])('%j is refused with its cause', async (words, cause) => {

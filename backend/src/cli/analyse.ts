@@ -34,6 +34,8 @@ function overlayName(photos: string[], index: number): string {
 }
 
 export async function analyse(photos: string[], options: AnalyseOptions): Promise<void> {
+  // The HEIC decoder logs its complaints, which must not get among the results.
+  console.log = console.error;
   const passThreshold = readThreshold(options.threshold);
   const folder = await readCatalogueFolder(options.catalog);
   const skus = indexSkus(folder.skus);
@@ -55,7 +57,8 @@ export async function analyse(photos: string[], options: AnalyseOptions): Promis
     progress(`Analysing photo ${index + 1} of ${photos.length}`);
     const bytes = await withFile(photo, () => readFile(photo));
     const shelf = toShelf(await withFile(photo, () => engine.analyse(bytes, catalogue)));
-    console.log((options.json ? toJsonLine : toText)(buildReport(photo, shelf, skus, plan)));
+    const report = buildReport(photo, shelf, skus, plan);
+    process.stdout.write(`${(options.json ? toJsonLine : toText)(report)}\n`);
     if (!overlay) continue;
     const file = path.join(overlay, overlayName(photos, index));
     await withFile(file, async () => writeFile(file, await renderOverlay(bytes, shelf, skus)));
