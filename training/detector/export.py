@@ -3,10 +3,16 @@
 import argparse
 from pathlib import Path
 
+import numpy as np
 import torch
 from torch import Tensor
 
+from common.quantise import quantise
+from common.shelves import read_shelves
 from detector.network import EDGES, Detector
+from detector.samples import sample
+
+HEAVY_LAYERS = ["stem", "to8", "to16", "from16", "to32", "at16", "from8", "head"]
 
 
 class ShippedDetector(Detector):
@@ -19,6 +25,7 @@ class ShippedDetector(Detector):
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("shelves", type=Path, help="a shelves.json, to measure ranges on")
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("out", type=Path)
     args = parser.parse_args()
@@ -34,6 +41,9 @@ def main() -> None:
         opset_version=17,
         dynamo=False,
     )
+    rng, shelves = np.random.default_rng(0), read_shelves(args.shelves)
+    crops = [np.vstack([sample(rng, shelf, (384, 384))[0] for _ in range(2)]) for shelf in shelves]
+    quantise(args.out, HEAVY_LAYERS, [{"pixels": pair[None]} for pair in crops])
 
 
 if __name__ == "__main__":

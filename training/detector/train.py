@@ -18,7 +18,8 @@ from detector.network import Detector
 from detector.samples import sample
 
 BATCH = 12
-CROPS = [(256, 256)] * 8 + [(512, 128), (512, 96), (384, 160)]
+# Bays, single shelves and close-ups.
+CROPS = [(256, 256)] * 8 + [(512, 128), (512, 96), (384, 160), (160, 128), (128, 160)]
 SAVE_EVERY_S = 120
 
 
@@ -77,10 +78,8 @@ def main() -> None:
     model = Detector(pretrained=not args.resume).train()
     model.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
     average = copy.deepcopy(model)
-    backbone = list(model.stages.parameters())
-    head = [p for name, p in model.named_parameters() if not name.startswith(("stem", "stages"))]
-    groups = [{"params": backbone, "pace": 0.5}, {"params": head, "pace": 1.0}]
-    optimiser = torch.optim.AdamW(groups, weight_decay=0.03, fused=True)
+    trained = [parameter for parameter in model.parameters() if parameter.requires_grad]
+    optimiser = torch.optim.AdamW(trained, weight_decay=0.04, fused=True)
     step = 0
     if args.resume:
         saved = torch.load(args.resume)
@@ -98,13 +97,14 @@ def main() -> None:
         step += 1
         first, last = args.rate
         rate = (last + (first - last) * (1 + math.cos(math.pi * progress)) / 2) * min(1, step / 60)
-        for group in optimiser.param_groups:
-            group["lr"] = rate * group["pace"]
+        optimiser.param_groups[0]["lr"] = rate
         pixels, wanted = draw_batch(rng, sources, shares)
-        losses = detector_losses(model(pixels), wanted)
+        with torch.autocast("cpu"):
+            maps = model(pixels)
+        losses = detector_losses(maps, wanted)
         optimiser.zero_grad()
         torch.autograd.backward(losses.sum())
-        torch.nn.utils.clip_grad_norm_(model.parameters(), 5, foreach=True)
+        torch.nn.utils.clip_grad_norm_(trained, 5, foreach=True)
         optimiser.step()
         for mean, live in weights:
             mean.lerp_(live, max(0.004, 10 / (step + 10)))

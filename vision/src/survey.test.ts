@@ -100,6 +100,18 @@ describe('what cannot be read', () => {
     expect(found.gaps.filter(({ tier }) => tier === 1)).toEqual([]);
   });
 
+  it('reports darkness even where packs can just be made out', async () => {
+    const area = { ...patch, height: 200 };
+    const input = await sharp(bay.photo).extract(area).linear(0.06, 0).toBuffer();
+    const found = await survey(
+      await sharp(bay.photo)
+        .composite([{ input, ...area }])
+        .toBuffer(),
+    );
+    expect(perTier(found)).toEqual(BAY_COUNTS);
+    expect(found.unreadable.map((region) => region.cause)).toEqual(['dark']);
+  });
+
   it.each([
     ['#050505', 600, 'No shelf found: the photo is too dark.'],
     ['#ffffff', 600, 'No shelf found: the photo is washed out.'],

@@ -6,11 +6,9 @@ import { parseArgs } from 'node:util';
 import { coveredShare, iou, type Rect } from '@shelf-audit/core';
 import { mapValues, round, sumBy } from 'es-toolkit';
 import fixtures from '../../training/validation-fixtures.json';
-import { openUpright } from '../src/decode';
-import { PhotoError } from '../src/photo-error';
-import { toRaster } from '../src/raster';
 import { loadModel } from '../src/runtime';
-import { surveyShelf, type Survey } from '../src/survey';
+import type { Survey } from '../src/survey';
+import { surveyFile } from './survey-file';
 
 interface Labels {
   file: string;
@@ -51,11 +49,6 @@ function score(truth: Labels, survey: Survey): Fractions {
   };
 }
 
-function noShelf(error: unknown): Survey {
-  if (!(error instanceof PhotoError && error.code === 'no_shelf')) throw error;
-  return { tierCount: 0, facings: [], gaps: [], unreadable: [] };
-}
-
 const { values: options, positionals: labelFiles } = parseArgs({
   allowPositionals: true,
   options: { 'held-out': { type: 'boolean' }, readings: { type: 'string' } },
@@ -71,8 +64,7 @@ for (const labelFile of labelFiles) {
   for (const truth of photos) {
     if (options['held-out'] && !heldOut.includes(path.parse(truth.file).name)) continue;
     const file = path.resolve(path.dirname(labelFile), truth.file);
-    const raster = await toRaster(await openUpright(await readFile(file)));
-    const survey = await surveyShelf(detector, raster).catch(noShelf);
+    const survey = await surveyFile(detector, file);
     readings.push({ file, ...survey });
     scores.push(score(truth, survey));
   }

@@ -6,7 +6,7 @@ const SAME_FACING_IOU = 0.5;
 /** A box with this share of its area already taken by better boxes is a part or a duplicate. */
 const TAKEN_SHARE = 0.65;
 /** The network's score at which F1 peaks on the validation photos. It becomes confidence 0.5. */
-const BEST_SCORE = 0.36;
+const BEST_SCORE = 0.31;
 
 export const isSure = ({ confidence }: Detection): boolean => confidence >= 0.68;
 

@@ -74,9 +74,12 @@ export function traceLines(points: Point[], grid: Heatmap): TracedLine[] {
     const expectedSlope = seen && sumBy(lines, ({ slope, support }) => slope * support) / seen;
     const line = strongestLine(remaining, grid, expectedSlope);
     const rowsAway = ({ x, y }: Point) => Math.abs(y - heightAt(line, x)) * grid.rows;
-    const support = sumBy(remaining, (point) => (rowsAway(point) <= TOLERANCE ? point.weight : 0));
+    const near = remaining.filter((point) => rowsAway(point) <= TOLERANCE);
+    const support = sumBy(near, ({ weight }) => weight);
     if (support * grid.columns < 1) break;
-    lines.push({ ...line, support });
+    // The transform knows only whole rows.
+    const offset = sumBy(near, ({ x, y, weight }) => (y - heightAt(line, x)) * weight) / support;
+    lines.push({ y: line.y + offset, slope: line.slope, support });
     remaining = remaining.filter((point) => rowsAway(point) > 1.5 * TOLERANCE);
   }
   return lines;

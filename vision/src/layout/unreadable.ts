@@ -19,8 +19,8 @@ const GLARE_LEVEL = 232;
 const BLUR_RATIO = 0.29;
 /** A patch with less change than this is plain, not blurred. */
 const MIN_DETAIL = 4;
-/** In heights of a pack. */
-const RAIL_HEIGHT = 0.12;
+/** The top of the rail, in heights of a pack. */
+const RAIL_HEIGHT = 0.05;
 const GRID = 4;
 
 function faultOf({ data, width, height }: Grey, patch: Rect): Cause | undefined {
@@ -75,11 +75,11 @@ export async function findUnreadable(
       const patch = { x, y, w, h: clamp(base, 0, 1) - y };
       const cause = faultOf(grey, patch);
       const holds = (boxes: Rect[]) => sumBy(boxes, (box) => coveredShare(patch, box)) > 0.5;
-      // A black or white pack that was found is not a fault of the photo.
-      if (!cause || (cause !== 'blur' && holds(own))) continue;
-      // Nor is the soft back of an empty slot, or a dark or bright one behind a clear rail.
+      // The soft back of an empty slot is not a fault of the photo.
+      if (!cause || (cause === 'blur' && holds(gaps))) continue;
+      // Nor is a black or white pack, or empty slot, behind a clear rail.
       const rail = { x, y: patch.y + patch.h, w, h: RAIL_HEIGHT * height };
-      if (holds(gaps) && (cause === 'blur' || faultOf(grey, rail) !== cause)) continue;
+      if (cause !== 'blur' && holds([...own, ...gaps]) && faultOf(grey, rail) !== cause) continue;
       const run = runs.at(-1);
       if (run?.cause === cause && run.last === index - 1)
         Object.assign(run, { last: index, w: x + w - run.x });
