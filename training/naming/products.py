@@ -93,6 +93,11 @@ def carton(folder: Path) -> Product:
     return Product(folder.name, "carton", maker, [square(pack_shot, "pack-shot"), *pictures])
 
 
+def cut_facing(photo: Array, box: Array, source: str) -> Picture:
+    left, top, right, bottom = (box.clip(0, 1) * (photo.shape[1::-1] * 2)).round().astype(int)
+    return square(photo[top:bottom, left:right], source, in_store=True)
+
+
 def shelved(labels: Path) -> list[Product]:
     """A picture is named by its photo and its place among that photo's labelled facings."""
     shelves = {shelf.file.stem: shelf for shelf in read_shelves(labels)}
@@ -100,10 +105,7 @@ def shelved(labels: Path) -> list[Product]:
 
     def facing(source: str) -> Picture:
         stem, index = source.split("/")
-        photo = photo_of(stem)
-        corners = shelves[stem].facings[int(index)].clip(0, 1) * (photo.shape[1::-1] * 2)
-        left, top, right, bottom = corners.round().astype(int)
-        return square(photo[top:bottom, left:right], source, in_store=True)
+        return cut_facing(photo_of(stem), shelves[stem].facings[int(index)], source)
 
     rows = csv.reader((LABELS / "shelf-products.csv").read_text().splitlines()[1:])
     return [
@@ -127,4 +129,16 @@ def load_products(data: Path, work: Path) -> list[Product]:
         work.mkdir(parents=True, exist_ok=True)
         kept.write_bytes(pickle.dumps(found))
     products: list[Product] = pickle.loads(kept.read_bytes())
+    return products
+
+
+def mined_file(work: Path) -> Path:
+    return work / "mined.pickle"
+
+
+def load_mined(work: Path) -> list[Product]:
+    """What `naming.mining` found, if it has run. Two of them may be one product."""
+    products: list[Product] = (
+        pickle.loads(mined_file(work).read_bytes()) if mined_file(work).exists() else []
+    )
     return products

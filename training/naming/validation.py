@@ -12,7 +12,7 @@ import numpy as np
 from common.pictures import Array, Rng, read_picture, resize
 from common.shelves import read_shelves
 from naming.products import SIDE, Picture, Product, load_products
-from naming.views import grade, pack_shot, shelf_crop
+from naming.views import grade, pack_shot
 
 Photo = tuple[Array, list[dict[str, Any]]]
 Facing = tuple[str, Array]
@@ -71,19 +71,6 @@ def carton_rows(rng: Rng, cartons: list[Product]) -> list[Photo]:
     return rows([block for block in blocks if block])
 
 
-def pack_rows(rng: Rng, packs: list[Product]) -> list[Photo]:
-    """Simulated shelf views, made from another photo than the reference where there is one."""
-
-    def facing(pack: Product) -> Facing:
-        front = pack.pictures[-1]
-        view = shelf_crop(
-            rng, front.pixels, packs[rng.integers(len(packs))].pictures[0].pixels, SIDE
-        )
-        return pack.name, unsquash(view.picture, front.aspect * rng.lognormal(0, 0.15))
-
-    return rows([[facing(pack) for _ in range(rng.integers(1, 4))] for pack in packs])
-
-
 def shelf_photos(labels: Path, shelved: list[Product]) -> list[Photo]:
     """Real shelves. The facing that serves as a product's reference is left out."""
     named: dict[str, dict[int, str]] = defaultdict(dict)
@@ -121,9 +108,7 @@ def main() -> None:
     held_out = [
         product for product in load_products(options.data, options.work) if product.held_out
     ]
-    cartons, packs, shelved = (
-        [p for p in held_out if p.kind == kind] for kind in ("carton", "pack", "shelved")
-    )
+    cartons, shelved = ([p for p in held_out if p.kind == kind] for kind in ("carton", "shelved"))
 
     def as_taken(front: Picture) -> Array:
         return unsquash(front.pixels, front.aspect)
@@ -136,7 +121,6 @@ def main() -> None:
     shelves = shelf_photos(options.data / "shelves.json", shelved)
     for name, products, photos, reference in (
         ("cartons", cartons, carton_rows(rng, cartons), as_taken),
-        ("packs", packs, pack_rows(rng, packs), as_taken),
         ("shelves", shelved, shelves, restaged),
         ("corrections", shelved, shelves, as_taken),
     ):

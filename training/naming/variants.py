@@ -1,105 +1,95 @@
-"""Edits to a pack's artwork: ones that make another product of it, and ones that do not."""
-
-import string
+"""Variants of a pack's artwork: ones that are another product, and ones that are not."""
 
 import cv2
 import numpy as np
 
-from common.pictures import Array, Rng, pick
+from common.pictures import Array, Rng, pick, resize
+from common.shapes import bottle, can, multipack
+from naming.edits import blend, busiest, ink, paste, recolour, region, reprint, write_word
 from naming.products import SIDE
 
-FONTS = [cv2.FONT_HERSHEY_SIMPLEX, cv2.FONT_HERSHEY_DUPLEX, cv2.FONT_HERSHEY_TRIPLEX]
-ALPHABETS = [list(string.ascii_uppercase), list(string.ascii_lowercase)]
-Region = tuple[slice, slice]
+
+def difference(art: Array, other: Array) -> Array:
+    """255 where two artworks differ visibly."""
+    apart = cv2.transform(cv2.absdiff(art, other), np.array([[0.5, 0.5, 0.5, 0]]))
+    return np.asarray(cv2.threshold(apart, 22, 255, cv2.THRESH_BINARY)[1] & art[..., 3])
 
 
-def region(rng: Rng, width: float, height: float, margin: float = 0.1) -> Region:
-    left = rng.uniform(min(margin, (1 - width) / 2), max(1 - margin - width, (1 - width) / 2))
-    top = rng.uniform(margin, 1 - margin - height)
-    return slice(int(top * SIDE), int((top + height) * SIDE)), slice(
-        int(left * SIDE), int((left + width) * SIDE)
-    )
-
-
-def ink(rng: Rng) -> tuple[int, ...]:
-    hsv = np.array([[[rng.integers(180), rng.integers(90, 255), rng.integers(70, 255)]]], np.uint8)
-    return tuple(int(value) for value in cv2.cvtColor(hsv, cv2.COLOR_HSV2RGB)[0, 0])
-
-
-def write_word(rng: Rng, area: Array, colour: tuple[int, ...]) -> None:
-    word = "".join(rng.choice(pick(rng, ALPHABETS), rng.integers(3, 10)))
-    font, weight = pick(rng, FONTS), pick(rng, [1, 2, 3])
-    (width, height), descent = cv2.getTextSize(word, font, 1, weight)
-    mask = np.zeros((height + descent + 6, width + 12), np.uint8)
-    cv2.putText(mask, word, (6, height + 4), font, 1, (255,), weight)
-    cover = cv2.resize(mask, area.shape[1::-1], interpolation=cv2.INTER_AREA)[
-        ..., None
-    ] / np.float32(255)
-    area[:] = area + (np.array(colour, np.float32) - area) * cover
-
-
-def other_ink(rng: Rng, old: Array) -> Array:
-    """Flavours are as often a step apart on the colour wheel as across it."""
-    if np.ptp(old) > 45 and rng.random() < 0.55:
-        hsv = cv2.cvtColor(old[None, None] / np.float32(255), cv2.COLOR_RGB2HSV)
-        hsv[..., 0] = (hsv[..., 0] + pick(rng, [-1, 1]) * rng.uniform(14, 45)) % 360
-        hsv[..., 2] = np.minimum(hsv[..., 2] * rng.uniform(0.7, 1.2), 1)
-        return np.asarray(cv2.cvtColor(hsv, cv2.COLOR_HSV2RGB)[0, 0] * 255)
-    options = np.array(
-        [pick(rng, [ink(rng)] * 4 + [(235,) * 3, (25,) * 3]) for _ in range(3)], np.float32
-    )
-    return np.asarray(next((new for new in options if np.abs(new - old).sum() > 150), 255 - old))
-
-
-def recolour(rng: Rng, area: Array) -> None:
-    """Repaints one of the inks in an area, as a flavour's colour code does."""
-    samples = area[::6, ::6].reshape(-1, 3).astype(np.float32)
-    inks = samples[rng.integers(len(samples), size=pick(rng, [1, 4, 4]))]
-    old = max(
-        inks, key=lambda one: (np.ptp(one) + 25) * (np.abs(samples - one).sum(1) < 90).mean() ** 0.5
-    )
-    if rng.random() < 0.2:
-        # The ink that stands out most is the lettering's.
-        old = samples[
-            np.argsort(np.abs(samples - np.median(samples, 0)).sum(1))[-len(samples) // 16]
-        ]
-    distance = cv2.transform(cv2.absdiff(area, np.full_like(area, old)), np.full((1, 3), 1 / 3))
-    cover = np.clip(1.7 - distance.astype(np.float32) / 32, 0, 1)
-    area[:] = np.clip(area + cover[..., None] * (other_ink(rng, old) - old), 0, 255)
-
-
-def paste(rng: Rng, area: Array, donor: Array) -> None:
-    piece = cv2.resize(donor[region(rng, 0.5, 0.4)][..., :3], area.shape[1::-1])
-    height, width = area.shape[:2]
-    mask = np.zeros((height, width), np.float32)
-    cv2.ellipse(mask, ((width / 2, height / 2), (width, height), 0), (1,), -1)
-    area[:] = area + (piece.astype(np.float32) - area) * cv2.blur(mask, (5, 5))[..., None]
-
-
-def siblings(rng: Rng, art: Array, donors: list[Array]) -> list[Array]:
-    """A product of one range per donor. All are edited, so that traces of editing tell nothing."""
-    kinds = list(
-        rng.choice(
-            ["ink", "ink", "band", "label", "word", "picture"], pick(rng, [1, 1, 1, 2, 3]), False
-        )
-    )
-    band = region(rng, 1, rng.uniform(0.2, 0.45), 0.03)
-    label = region(rng, rng.uniform(0.25, 0.8), rng.uniform(0.07, 0.18))
-    picture = region(rng, rng.uniform(0.25, 0.6), rng.uniform(0.18, 0.4))
+def edit_range(rng: Rng, art: Array, donors: list[Array]) -> list[Array]:
+    edits = ["ink", "ink", "band", "label", "word", "lettering", "picture", "motif"]
+    kinds = list(rng.choice(edits, pick(rng, [1, 1, 2, 2, 3]), False))
+    band = region(rng, 1, rng.uniform(0.15, 0.45), 0.01)
+    label = busiest(rng, art, rng.uniform(0.25, 0.8), rng.uniform(0.07, 0.18))
+    picture = busiest(rng, art, rng.uniform(0.22, 0.6), rng.uniform(0.18, 0.4))
     made = []
     for index, donor in enumerate(donors):
         rgb = np.ascontiguousarray(art[..., :3])
+        # One sibling keeps its real print half the time.
+        edited = index > 0 or rng.random() < 0.5
         if "ink" in kinds and index:
             recolour(rng, rgb)
         if "band" in kinds and index:
             recolour(rng, rgb[band])
-        if "picture" in kinds:
+        if "picture" in kinds and edited:
             paste(rng, rgb[picture], donor)
-        if "label" in kinds or "word" in kinds:
+        if "motif" in kinds and edited:
+            reprint(rng, rgb[picture], donor)
+        if "lettering" in kinds and edited:
+            reprint(rng, rgb[label], donor)
+        if ("label" in kinds or "word" in kinds) and edited:
             rgb[label] = ink(rng) if "label" in kinds else np.median(rgb[label][::4, ::4], (0, 1))
             write_word(rng, rgb[label], (20,) * 3 if rgb[label].mean() > 140 else (245,) * 3)
         made.append(np.dstack([rgb, art[..., 3]]))
     return made
+
+
+def siblings(rng: Rng, art: Array, donors: list[Array]) -> list[Array]:
+    """A product of one range per donor, each visibly unlike the others."""
+    while True:
+        made = edit_range(rng, art, donors)
+        if all(difference(made[i - 1], one).mean() > 2.5 for i, one in enumerate(made)):
+            return made
+
+
+def package(rng: Rng, art: Array) -> Array:
+    """The artwork as the label of a bottle or a can, or the wrap of several."""
+    shape = pick(rng, [bottle, bottle, bottle, can, multipack])
+    width = int(SIDE * (rng.uniform(0.35, 0.6) if shape is bottle else 0.8))
+    sprite = resize(shape(rng, art, width, SIDE), SIDE, SIDE)
+    sprite[..., 3] = (sprite[..., 3] > 0.42) * 255
+    return np.asarray(sprite.clip(0, 255), np.uint8)
+
+
+def rearrange(rng: Rng, art: Array) -> Array:
+    """The parts of the artwork keep their looks, but not their size or place."""
+    points = []
+    for spread in (0.05, 0.09):
+        knots = np.linspace(0, 1, 5)
+        moved = np.sort(knots + rng.normal(0, spread, 5) * [0, 1, 1, 1, 0])
+        points.append(np.interp(np.linspace(0, 1, SIDE), knots, moved).clip(0, 1) * (SIDE - 1))
+    across, down = (one.astype(np.float32) for one in np.meshgrid(*points))
+    edited = np.asarray(cv2.remap(art, across, down, cv2.INTER_LINEAR))
+    part = busiest(rng, edited, rng.uniform(0.35, 0.75), rng.uniform(0.2, 0.45))
+    piece = edited[part][..., :3].copy()
+    edited[part][..., :3] = cv2.blur(piece, (31, 31))
+    height, width = np.minimum(np.array(piece.shape[:2]) / SIDE * rng.uniform(0.75, 1.2), 0.78)
+    area = edited[region(rng, width, height) if rng.random() < 0.4 else part][..., :3]
+    blend(area, cv2.resize(piece, area.shape[1::-1]))
+    return edited
+
+
+def redesign(rng: Rng, art: Array, donor: Array) -> Array:
+    """The same product in another year. Its colours stay, as shoppers find it by them."""
+    kind = rng.random()
+    edited = rearrange(rng, art) if kind < 0.75 else art.copy()
+    if kind > 0.4:
+        rgb = np.ascontiguousarray(edited[..., :3])
+        for _ in range(pick(rng, [1, 1, 2])):
+            reprint(
+                rng, rgb[busiest(rng, rgb, rng.uniform(0.25, 0.6), rng.uniform(0.08, 0.3))], donor
+            )
+        edited[..., :3] = rgb
+    return edited
 
 
 def promote(rng: Rng, art: Array, donor: Array) -> Array:

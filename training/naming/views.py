@@ -8,8 +8,8 @@ import numpy as np
 
 from common.lighting import degrade
 from common.pictures import Array, Rng, pick, smooth_noise
+from naming.edits import ink
 from naming.products import SIDE
-from naming.variants import ink
 
 MESH = 32
 
@@ -120,8 +120,12 @@ def pose(rng: Rng) -> Array:
         edges[pick(rng, [0, 0, 1, 2, 2, 3, 3])] += rng.uniform(0.2, 1.4)
     if rng.random() < 0.15:
         edges[pick(rng, [0, 1, 1, 2])] -= rng.uniform(0.1, 0.5)
+    if rng.random() < 0.08:
+        # The box takes in part of a neighbour, or the pack's own side.
+        edges[pick(rng, [0, 2])] -= rng.uniform(0.3, 0.7)
     if rng.random() < 0.15:
         edges = [edge + rng.uniform(0, 0.4) for edge in edges]
+    edges = [max(edge, 0.25) for edge in edges]
     shear = np.array([[1, rng.normal(0, 0.06)], [rng.normal(0, 0.07), 1]], np.float32)
     points = project(rng, rectangle(-edges[0], -edges[1], edges[2], edges[3]) @ shear, 0.06)
     form = rng.random()
@@ -137,12 +141,25 @@ def pose(rng: Rng) -> Array:
     return points
 
 
+def creases(rng: Rng, side: int) -> Array:
+    """The thin bright lines that film and foil throw back."""
+    folds = smooth_noise(rng, side, side, int(rng.integers(4, 12)))
+    where = np.clip(smooth_noise(rng, side, side, 5), 0, 1)
+    return np.asarray(np.maximum(1 - np.abs(folds) * 6, 0) * where * rng.uniform(30, 170))
+
+
 def shelf_light(rng: Rng, picture: Array) -> Array:
     side = picture.shape[0]
     shade = smooth_noise(rng, MESH, MESH, pick(rng, [2, 3, 5, 7])) * rng.uniform(
         0.03, 0.22
     ) + mesh()[..., 1] * rng.normal(0.05, 0.2)
-    gain = np.exp(shade + rng.uniform(-0.65, 0.15))
+    if rng.random() < 0.2:
+        # The shelf above shades the top of a pack, and a neighbour one side.
+        edge = pick(rng, [-mesh()[..., 1]] * 3 + [mesh()[..., 0], -mesh()[..., 0]])
+        shade -= rng.uniform(0.4, 1.3) / (1 + np.exp((rng.uniform(-0.3, 0.7) - edge) * 6))
+    gain = np.exp(
+        shade + (rng.uniform(-1.2, -0.6) if rng.random() < 0.12 else rng.uniform(-0.65, 0.2))
+    )
     veil = np.full_like(gain, rng.uniform(0, 0.35) if rng.random() < 0.3 else 0)
     if rng.random() < 0.4:
         glint = smooth_noise(rng, MESH, MESH, pick(rng, [2, 3, 6, 12])) - rng.uniform(0.5, 1.5)
@@ -154,6 +171,8 @@ def shelf_light(rng: Rng, picture: Array) -> Array:
         cv2.cvtColor(cv2.resize(f, (side, side)), cv2.COLOR_GRAY2RGB)
         for f in (gain * (1 - veil), veil * 255)
     )
+    if rng.random() < 0.2:
+        veil = veil + creases(rng, side)[..., None]
     return degrade(rng, cv2.convertScaleAbs(grade(rng, picture, 1) * gain + veil))
 
 
@@ -178,6 +197,17 @@ def shelf_crop(rng: Rng, art: Array, donor: Array, side: int) -> View:
     if rng.random() < 0.45:
         picture = soften(rng, picture, 0.25)
     return finish(shelf_light(rng, picture), points, visible)
+
+
+def stray(rng: Rng, art: Array, side: int) -> Array:
+    """A box with nothing to go by: bare shelf, a shadow or a smear of colour."""
+    across, down = (pick(rng, [1, 1, 2, 3, 4]) for _ in range(2))
+    left, top = rng.integers(SIDE // 2, size=2)
+    piece = art[top : top + rng.integers(2, SIDE), left : left + rng.integers(2, SIDE), :3]
+    colours = cv2.resize(piece, (across, down), interpolation=cv2.INTER_AREA)
+    edges = pick(rng, [cv2.INTER_CUBIC, cv2.INTER_CUBIC, cv2.INTER_NEAREST])
+    picture = np.asarray(cv2.resize(colours, (side, side), interpolation=edges))
+    return shelf_light(rng, picture) if rng.random() < 0.6 else picture
 
 
 def store_photo(rng: Rng, art: Array, side: int) -> View:

@@ -7,7 +7,7 @@ import { drawShelf } from '../testing/draw-shelf';
 import { catalogueLoader } from './catalogue';
 import { likeness, loadNetworks } from './networks';
 
-const networks = await loadNetworks(1);
+const networks = await loadNetworks('first', 1);
 const describe = vi.spyOn(networks, 'describe');
 const { photo } = await drawShelf(['A']);
 let folder: string, cache: string, file: string;
@@ -41,9 +41,7 @@ it('does not touch the disk for a picture that it has seen, and reports progress
   await load([{ skuId: 'a', file }]);
   await rm(file);
   const onProgress = vi.fn();
-  expect((await load([{ skuId: 'b', file }], onProgress)).references).toMatchObject([
-    { skuId: 'b' },
-  ]);
+  expect(await load([{ skuId: 'b', file }], onProgress)).toMatchObject([{ skuId: 'b' }]);
   expect(onProgress).toHaveBeenLastCalledWith(1, 1);
 });
 
@@ -68,9 +66,9 @@ it.each([
   ['16-bit', sharp(photo).toColourspace('rgb16').png()],
   ['sideways', sharp(photo).rotate(270).withMetadata({ orientation: 6 }).jpeg()],
 ])('reads a %s picture', async (name, image) => {
-  const [plain] = (await loadAfresh()).references;
+  const [plain] = await loadAfresh();
   await writeFile(file, await image.toBuffer());
-  const [variant] = (await loadAfresh()).references;
+  const [variant] = await loadAfresh();
   expect(variant.aspect).toBeCloseTo(plain.aspect);
   expect(likeness(plain, variant)).toBeGreaterThan(name === 'grey' ? 0.2 : 0.9);
 });

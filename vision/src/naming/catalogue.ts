@@ -4,7 +4,7 @@ import path from 'node:path';
 import { LRUCache } from 'lru-cache';
 import pMap from 'p-map';
 import writeFileAtomic from 'write-file-atomic';
-import { EMBEDDING_LENGTH, GRID_BYTES, type Look, type Networks } from './networks';
+import { EMBEDDING_LENGTH, type Look, type Networks } from './networks';
 import { preparePackShot } from './pack-shot';
 
 export interface ReferenceFile {
@@ -21,20 +21,16 @@ export interface Reference extends Pack {
   skuId: string;
 }
 
-export interface Catalogue {
-  references: Reference[];
-}
-
 export type CatalogueLoader = (
   files: ReferenceFile[],
   onProgress?: (done: number, total: number) => void,
-) => Promise<Catalogue>;
+) => Promise<Reference[]>;
 
 /** Raise it when `preparePackShot` or the layout of an entry changes. */
 const ENTRY_FORMAT = 1;
 const HEADER_BYTES = (EMBEDDING_LENGTH + 1) * Float32Array.BYTES_PER_ELEMENT;
-/** About 480 MB. */
-const PACKS_IN_MEMORY = 16_000;
+/** About 690 MB for both judges. */
+const PACKS_IN_MEMORY = 10_000;
 
 const encode = ({ embedding, aspect, grid }: Pack): Buffer =>
   Buffer.concat([Buffer.from(Float32Array.of(aspect, ...embedding).buffer), Buffer.from(grid)]);
@@ -64,7 +60,7 @@ export function catalogueLoader(networks: Networks, cacheDir?: string): Catalogu
     const file = path.join(folder, createHash('sha256').update(content).digest('hex'));
     const entry = await readFile(file).catch(() => undefined);
     // Writes are not flushed, so a power cut can leave an entry short.
-    if (entry?.length === HEADER_BYTES + GRID_BYTES) return decode(entry);
+    if (entry?.length === HEADER_BYTES + networks.gridBytes) return decode(entry);
     const pack = await describe(content);
     await mkdir(folder, { recursive: true });
     await writeFileAtomic(file, encode(pack), { fsync: false });
@@ -83,7 +79,7 @@ export function catalogueLoader(networks: Networks, cacheDir?: string): Catalogu
 
   return async (files, onProgress) => {
     let done = 0;
-    const references = await pMap(
+    return pMap(
       files,
       async ({ skuId, file }) => {
         const { embedding, grid, aspect } = remembered.get(file) ?? (await load(file));
@@ -92,6 +88,5 @@ export function catalogueLoader(networks: Networks, cacheDir?: string): Catalogu
       },
       { concurrency: 4 },
     );
-    return { references };
   };
 }

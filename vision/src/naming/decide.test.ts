@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { sumBy } from 'es-toolkit';
 import { expect, it } from 'vitest';
-import { decide } from './decide';
+import { decide, guessesOf, isClearCut, pool } from './decide';
 import type { Evidence, Match, Peer } from './evidence';
 import { candidatesOf } from './signals';
+import weights from './weights.json';
 
 const match = (skuId: string, logOdds: number, stretch = 0): Match => ({
   skuId,
@@ -20,7 +21,7 @@ const facing = (slot: number, matches: Match[], peers: Peer[] = []): Evidence =>
 });
 
 const decideAll = (...evidence: Evidence[]) =>
-  candidatesOf(evidence).map((candidates) => decide(candidates));
+  candidatesOf(evidence).map((candidates) => decide(guessesOf(candidates, weights.first)));
 
 it('is sure of a clear match, and of a clear stranger', () => {
   expect(
@@ -48,6 +49,23 @@ it('lets an identical neighbour speak for a facing that is hard to read', () => 
     facing(1, [match('b', 0.3), match('a', 0)], [{ index: 0, logOdds }]);
   expect(decideAll(clear, murky(5))[1].skuId).toBe('a');
   expect(decideAll(clear, murky(-5))[1].skuId).not.toBe('a');
+});
+
+it('lets a sure judge outvote an unsure one', () => {
+  const unsure = [
+    { skuId: 'a', score: 0.4 },
+    { skuId: 'b', score: 0.3 },
+  ];
+  const sure = [{ skuId: 'b', score: 0.9 }];
+  expect([unsure, sure].map(isClearCut)).toEqual([false, true]);
+  expect(decide(pool([unsure, sure]))).toEqual({
+    skuId: 'b',
+    guesses: [
+      { skuId: 'b', score: 0.6 },
+      { skuId: 'a', score: 0.2 },
+    ],
+    doubtful: true,
+  });
 });
 
 it('gives at most three guesses, best first, whose chances fit in one', () => {

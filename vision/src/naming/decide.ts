@@ -1,9 +1,10 @@
 import type { Facing } from '@shelf-audit/core';
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { sigmoid, type Candidate, type Signals } from './signals';
-import fitted from './weights.json';
 
 export type Naming = Pick<Facing, 'skuId' | 'guesses' | 'doubtful'>;
+
+export type Guess = Naming['guesses'][number];
 
 export type LeaderSignals = Signals & { margin: number; bias: number };
 
@@ -21,6 +22,9 @@ const NAMED_FROM = 0.2;
 const LEAST_CHOICE = 0.34;
 const WORTH_ASKING_FROM = 0.1;
 const SURE_FROM = 0.7;
+/** Outside these scores, a second opinion could hardly change the name. */
+const CLEAR_MATCH = 0.8;
+const CLEAR_STRANGER = 0.01;
 
 export const weigh = <Name extends string>(
   signals: Record<NoInfer<Name>, number>,
@@ -38,18 +42,34 @@ export function rank(candidates: Candidate[], choice: Weights['choice']) {
   return { leader, ranked: ranked.map((one) => ({ ...one, share: odds(one.merit) / total })) };
 }
 
-export function decide(candidates: Candidate[], weights: Weights = fitted): Naming {
-  if (candidates.length === 0) return { skuId: null, guesses: [], doubtful: false };
+/** One judge's chance for each candidate, best first. What is left of 1 is for none of them. */
+export function guessesOf(candidates: Candidate[], weights: Weights): Guess[] {
   const { ranked, leader } = rank(candidates, weights.choice);
   const known = sigmoid(weigh(leader, weights.known));
-  const guesses = ranked
-    .slice(0, GUESSES)
-    .map(({ skuId, share }) => ({ skuId, score: known * share }));
+  return ranked.map(({ skuId, share }) => ({ skuId, score: known * share }));
+}
+
+export const isClearCut = ([{ score }]: Guess[]): boolean =>
+  score >= CLEAR_MATCH || score < CLEAR_STRANGER;
+
+/** The mean of several judges' chances, best first. */
+export function pool(opinions: Guess[][]): Guess[] {
+  const all = opinions.flat();
+  const pooled = uniq(all.map(({ skuId }) => skuId)).map((skuId) => ({
+    skuId,
+    score: sumBy(all, (guess) => (guess.skuId === skuId ? guess.score : 0)) / opinions.length,
+  }));
+  return sortBy(pooled, [({ score }) => -score]);
+}
+
+export function decide(guesses: Guess[]): Naming {
+  if (guesses.length === 0) return { skuId: null, guesses, doubtful: false };
   const [{ skuId, score }] = guesses;
-  const named = known >= NAMED_FROM && ranked[0].share >= LEAST_CHOICE;
+  const known = sumBy(guesses, (guess) => guess.score);
+  const named = known >= NAMED_FROM && score >= LEAST_CHOICE * known;
   return {
     skuId: named ? skuId : null,
-    guesses,
+    guesses: guesses.slice(0, GUESSES),
     doubtful: score < SURE_FROM && (named || score >= WORTH_ASKING_FROM),
   };
 }

@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import type { Catalogue, Reference } from './catalogue';
+import type { Reference } from './catalogue';
 import type { Place, SeenFacing } from './facings';
-import { likeness, type Comparison, type Look, type Networks } from './networks';
+import type { Comparison, Look, Networks } from './networks';
 
 /** How a facing compares with the reference of one SKU that fits it best. */
 export interface Match {
@@ -31,7 +31,7 @@ export interface Evidence {
 const REFERENCES_COMPARED = 8;
 const PICTURES_PER_SKU = 2;
 /** A reference this much less alike than the nearest is not worth comparing. */
-const OUT_OF_THE_RUNNING = 0.2;
+const OUT_OF_THE_RUNNING = 0.12;
 const SKUS_KEPT = 4;
 /** A match this far behind the best in log-odds cannot win, so it gets no second look. */
 const HOPELESS = 4;
@@ -46,18 +46,17 @@ interface Near<Other> {
   likeness: number;
 }
 
-/** The `count` looks most like this one, nearest first, of those that `thin` lets through. */
-function nearest<Other extends Look>(
-  look: Look,
+/** The `count` others of greatest likeness, nearest first, of those that `thin` lets through. */
+function nearest<Other>(
+  likenesses: Float32Array,
   others: Other[],
   count: number,
   thin = (found: Near<Other>[]) => found,
 ) {
   let found: Near<Other>[] = [];
-  others.forEach((other, index) => {
-    const alike = likeness(look, other);
-    if (other === look || alike <= (found[count - 1]?.likeness ?? -Infinity)) return;
-    found.push({ other, index, likeness: alike });
+  likenesses.forEach((likeness, index) => {
+    if (found.length === count && likeness <= found[count - 1].likeness) return;
+    found.push({ other: others[index], index, likeness });
     found = thin(found.sort((a, b) => b.likeness - a.likeness)).slice(0, count);
   });
   return found;
@@ -71,8 +70,8 @@ const fewPerSku = (found: Near<Reference>[]) =>
       PICTURES_PER_SKU,
   );
 
-export function shortlist(facing: Look, references: Reference[]): Reference[] {
-  const found = nearest(facing, references, REFERENCES_COMPARED, fewPerSku);
+export function shortlist(likenesses: Float32Array, references: Reference[]): Reference[] {
+  const found = nearest(likenesses, references, REFERENCES_COMPARED, fewPerSku);
   const always = uniqBy(found, ({ other }) => other.skuId).slice(0, SKUS_KEPT);
   return found
     .filter((one) => always.includes(one) || one.likeness > found[0].likeness - OUT_OF_THE_RUNNING)
@@ -88,9 +87,10 @@ async function compareEach(networks: Networks, pairs: [Look, Look][][]): Promise
 async function findMatches(
   networks: Networks,
   facings: SeenFacing[],
-  { references }: Catalogue,
+  references: Reference[],
 ): Promise<Match[][]> {
-  const shortlists = facings.map((facing) => shortlist(facing, references));
+  const likenesses = await networks.liken(facings, references);
+  const shortlists = likenesses.map((row) => shortlist(row, references));
   const forward = await compareEach(
     networks,
     shortlists.map((listed, i) => listed.map((reference) => [facings[i], reference])),
@@ -120,8 +120,10 @@ async function findMatches(
 }
 
 async function findPeers(networks: Networks, facings: SeenFacing[]): Promise<Peer[][]> {
-  const alike = facings.map((facing) =>
-    nearest(facing, facings, PEERS_COMPARED).filter((one) => one.likeness > LEAST_PEER_LIKENESS),
+  const alike = (await networks.liken(facings, facings)).map((row, own) =>
+    nearest(row, facings, PEERS_COMPARED, (found) =>
+      found.filter(({ index, likeness }) => index !== own && likeness > LEAST_PEER_LIKENESS),
+    ),
   );
   const comparisons = await compareEach(
     networks,
@@ -136,9 +138,9 @@ async function findPeers(networks: Networks, facings: SeenFacing[]): Promise<Pee
 export async function gatherEvidence(
   networks: Networks,
   facings: SeenFacing[],
-  catalogue: Catalogue,
+  references: Reference[],
 ): Promise<Evidence[]> {
-  const matches = await findMatches(networks, facings, catalogue);
+  const matches = await findMatches(networks, facings, references);
   const peers = await findPeers(networks, facings);
   return facings.map(({ place }, i) => ({ place, matches: matches[i], peers: peers[i] }));
 }

@@ -7,11 +7,15 @@ import { squash, type Look, type Networks } from './networks';
 
 export type Place = Rect & { tier: number };
 
-export interface SeenFacing extends Look {
+export interface Crop {
   place: Place;
   /** Width over height, in pixels. */
   aspect: number;
+  /** As the networks take them. */
+  pixels: Buffer;
 }
+
+export type SeenFacing = Look & Omit<Crop, 'pixels'>;
 
 const SAMPLES = 20_011;
 const WHITE_SHARE = 0.02;
@@ -43,19 +47,17 @@ export function pixelRegion({ width, height }: Raster, rect: Rect): Region {
   };
 }
 
-export async function describeFacings(
-  networks: Networks,
-  raster: Raster,
-  places: Place[],
-): Promise<SeenFacing[]> {
+export function cutFacings(raster: Raster, places: Place[]): Promise<Crop[]> {
   const gains = whiteBalance(raster);
-  const regions = places.map((place) => pixelRegion(raster, place));
-  const cut = (region: Region) =>
-    squash(fromRaster(raster).extract(region).linear(gains, [0, 0, 0]));
-  const looks = await networks.describe(await pMap(regions, cut, { concurrency: 4 }));
-  return looks.map((look, index) => ({
-    ...look,
-    place: places[index],
-    aspect: regions[index].width / regions[index].height,
-  }));
+  async function cut(place: Place): Promise<Crop> {
+    const region = pixelRegion(raster, place);
+    const pixels = await squash(fromRaster(raster).extract(region).linear(gains, [0, 0, 0]));
+    return { place, aspect: region.width / region.height, pixels };
+  }
+  return pMap(places, cut, { concurrency: 4 });
+}
+
+export async function describeFacings(networks: Networks, crops: Crop[]): Promise<SeenFacing[]> {
+  const looks = await networks.describe(crops.map(({ pixels }) => pixels));
+  return crops.map(({ place, aspect }, index) => ({ ...looks[index], place, aspect }));
 }

@@ -4,11 +4,13 @@ import { loadModel, modelVersion, Tensor } from '../runtime';
 
 /** Every picture is squashed to a square of this many pixels. */
 const PICTURE_SIDE = 192;
-const GRID_SHAPE = [PICTURE_SIDE / 8, PICTURE_SIDE / 8, 51];
-export const GRID_BYTES = GRID_SHAPE.reduce((a, b) => a * b);
 export const EMBEDDING_LENGTH = 128;
-/** Small enough for a batch to stay in the processor's cache. */
-const BATCH = 8;
+/** Large enough to keep the threads busy, and small enough for the processor's cache. */
+const PICTURES_IN_A_BATCH = 8;
+const PAIRS_IN_A_BATCH = 32;
+
+/** Two pairs of networks, built and trained differently. */
+export type JudgeName = 'first' | 'second';
 
 export interface Look {
   /** Unit length. Finds candidates among thousands. */
@@ -29,8 +31,11 @@ export interface Comparison {
 export interface Networks {
   /** Changes whenever stored looks stop being comparable with new ones. */
   version: string;
+  gridBytes: number;
   /** Takes what `squash` makes of RGB pictures. */
   describe(pictures: Uint8Array[]): Promise<Look[]>;
+  /** For each look, its `likeness` to each of the others. */
+  liken(looks: Look[], others: Look[]): Promise<Float32Array[]>;
   /** Lays the first of each pair over the second. */
   compare(pairs: [Look, Look][]): Promise<Comparison[]>;
 }
@@ -38,29 +43,33 @@ export interface Networks {
 export const squash = (image: Sharp): Promise<Buffer> =>
   image.resize(PICTURE_SIDE, PICTURE_SIDE, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer();
 
-export function likeness({ embedding: a }: Look, { embedding: b }: Look): number {
-  let sum = 0;
-  // Four at a time, since this runs for every facing and every reference.
-  for (let i = 0; i < EMBEDDING_LENGTH; i += 4)
-    sum += a[i] * b[i] + a[i + 1] * b[i + 1] + (a[i + 2] * b[i + 2] + a[i + 3] * b[i + 3]);
-  return sum;
+export const likeness = (a: Look, b: Look): number =>
+  a.embedding.reduce((sum, value, index) => sum + value * b.embedding[index], 0);
+
+function stackEmbeddings(looks: Look[]): Tensor {
+  const stacked = new Float32Array(looks.length * EMBEDDING_LENGTH);
+  looks.forEach(({ embedding }, index) => stacked.set(embedding, index * EMBEDDING_LENGTH));
+  return new Tensor('float32', stacked, [looks.length, EMBEDDING_LENGTH]);
 }
 
-function stackGrids(looks: Look[]): Tensor {
-  const stacked = new Int8Array(looks.length * GRID_BYTES);
-  looks.forEach(({ grid }, index) => stacked.set(grid, index * GRID_BYTES));
-  return new Tensor('int8', stacked, [looks.length, ...GRID_SHAPE]);
-}
-
-async function inBatches<In, Out>(items: In[], run: (batch: In[]) => Promise<Out[]>) {
+async function inBatches<In, Out>(items: In[], size: number, run: (batch: In[]) => Promise<Out[]>) {
   const results: Out[] = [];
-  for (const batch of chunk(items, BATCH)) results.push(...(await run(batch)));
+  for (const batch of chunk(items, size)) results.push(...(await run(batch)));
   return results;
 }
 
-export async function loadNetworks(threads?: number): Promise<Networks> {
-  const describer = await loadModel('naming-describe.onnx', threads);
-  const comparer = await loadModel('naming-compare.onnx', threads);
+export async function loadNetworks(judge: JudgeName, threads?: number): Promise<Networks> {
+  const describer = await loadModel(`naming-${judge}-describe.onnx`, threads);
+  const comparer = await loadModel(`naming-${judge}-compare.onnx`, threads);
+  const likener = await loadModel('naming-liken.onnx', threads);
+  const [, ...gridShape] = (comparer.inputMetadata[0] as { shape: readonly number[] }).shape;
+  const gridBytes = gridShape.reduce((a, b) => a * b);
+
+  function stackGrids(looks: Look[]): Tensor {
+    const stacked = new Int8Array(looks.length * gridBytes);
+    looks.forEach(({ grid }, index) => stacked.set(grid, index * gridBytes));
+    return new Tensor('int8', stacked, [looks.length, ...gridShape]);
+  }
 
   async function describeBatch(pictures: Uint8Array[]): Promise<Look[]> {
     const shape = [pictures.length, PICTURE_SIDE, PICTURE_SIDE, 3];
@@ -71,7 +80,7 @@ export async function loadNetworks(threads?: number): Promise<Networks> {
     const grids = output.grids.data as Int8Array;
     return pictures.map((_, i) => ({
       embedding: embeddings.slice(i * EMBEDDING_LENGTH, (i + 1) * EMBEDDING_LENGTH),
-      grid: grids.slice(i * GRID_BYTES, (i + 1) * GRID_BYTES),
+      grid: grids.slice(i * gridBytes, (i + 1) * gridBytes),
     }));
   }
 
@@ -85,9 +94,20 @@ export async function loadNetworks(threads?: number): Promise<Networks> {
     return rows.map(([logOdds, detail, span]) => ({ logOdds, detail, span }));
   }
 
+  async function liken(looks: Look[], others: Look[]): Promise<Float32Array[]> {
+    const output = await likener.run({
+      looks: stackEmbeddings(looks),
+      others: stackEmbeddings(others),
+    });
+    const table = output.likeness.data as Float32Array;
+    return looks.map((_, row) => table.subarray(row * others.length, (row + 1) * others.length));
+  }
+
   return {
-    version: await modelVersion(),
-    describe: (pictures) => inBatches(pictures, describeBatch),
-    compare: (pairs) => inBatches(pairs, compareBatch),
+    version: `${judge}-${await modelVersion()}`,
+    gridBytes,
+    liken,
+    describe: (pictures) => inBatches(pictures, PICTURES_IN_A_BATCH, describeBatch),
+    compare: (pairs) => inBatches(pairs, PAIRS_IN_A_BATCH, compareBatch),
   };
 }
