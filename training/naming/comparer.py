@@ -39,7 +39,7 @@ def fit_affine(source: Tensor, target: Tensor, weight: Tensor) -> Tensor:
 
 def distance_squared(a: Tensor, b: Tensor) -> Tensor:
     across, down = (a - b).square().split(1, 1)
-    return across + down
+    return torch.add(across, down)
 
 
 @torch.no_grad()

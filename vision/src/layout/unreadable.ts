@@ -20,7 +20,7 @@ const BLUR_RATIO = 0.29;
 /** A patch with less change than this is plain, not blurred. */
 const MIN_DETAIL = 4;
 /** The top of the rail, in heights of a pack. */
-const RAIL_HEIGHT = 0.05;
+const RAIL_HEIGHT = 0.03;
 const GRID = 4;
 
 function faultOf({ data, width, height }: Grey, patch: Rect): Cause | undefined {

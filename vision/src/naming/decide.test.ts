@@ -12,6 +12,7 @@ const match = (skuId: string, logOdds: number, stretch = 0): Match => ({
   reverseLogOdds: logOdds,
   detail: 0.8,
   stretch,
+  boxStretch: stretch,
 });
 
 const facing = (slot: number, matches: Match[], peers: Peer[] = []): Evidence => ({
@@ -77,6 +78,7 @@ it('gives at most three guesses, best first, whose chances fit in one', () => {
       reverseLogOdds: number(-30, 30),
       detail: number(-1, 1),
       stretch: number(-5, 5),
+      boxStretch: number(-5, 5),
     }),
     { minLength: 1, selector: ({ skuId }) => skuId },
   );

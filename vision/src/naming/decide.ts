@@ -1,5 +1,5 @@
 import type { Facing } from '@shelf-audit/core';
-import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { clamp, sortBy, sumBy, uniq } from 'es-toolkit';
 import { sigmoid, type Candidate, type Signals } from './signals';
 
 export type Naming = Pick<Facing, 'skuId' | 'guesses' | 'doubtful'>;
@@ -17,6 +17,7 @@ export interface Weights {
 
 const GUESSES = 3;
 const WIDEST_MARGIN = 6;
+const STRANGER_LOG_ODDS = -3;
 /** Low, since a stocked SKU left unknown fails an audit, while a weak name is put to the rep. */
 const NAMED_FROM = 0.2;
 const LEAST_CHOICE = 0.34;
@@ -37,7 +38,10 @@ export function rank(candidates: Candidate[], choice: Weights['choice']) {
   const ranked = sortBy(weighed, [({ merit }) => -merit]);
   const odds = (merit: number) => Math.exp(merit - ranked[0].merit);
   const total = sumBy(ranked, ({ merit }) => odds(merit));
-  const margin = Math.min(ranked[0].merit - (ranked[1]?.merit ?? -Infinity), WIDEST_MARGIN);
+  // A catalogue of one SKU has no runner-up, and must not win by default.
+  const [best, next] = ranked;
+  const lead = next ? best.merit - next.merit : best.signals.logOdds - STRANGER_LOG_ODDS;
+  const margin = clamp(lead, 0, WIDEST_MARGIN);
   const leader: LeaderSignals = { ...ranked[0].signals, margin, bias: 1 };
   return { leader, ranked: ranked.map((one) => ({ ...one, share: odds(one.merit) / total })) };
 }

@@ -13,6 +13,8 @@ export interface Match {
   detail: number;
   /** The logarithm of how much wider the artwork would have to be drawn to fit. */
   stretch: number;
+  /** The same for the whole box against the whole pack, whatever part of it the box shows. */
+  boxStretch: number;
 }
 
 /** Another facing of the photo, and the log-odds that it is the same product. */
@@ -115,6 +117,7 @@ async function findMatches(
       reverseLogOdds: reverse[i][rank]?.logOdds ?? logOdds,
       detail,
       stretch: Math.log(facings[i].aspect / reference.aspect) - span,
+      boxStretch: Math.log(facings[i].aspect / reference.aspect),
     })),
   );
 }

@@ -10,6 +10,8 @@ export interface Signals {
   detail: number;
   /** How far the facing's proportions are from the reference's. */
   misshape: number;
+  /** How much wider the box is than the pack. Hiding or turning a pack seldom widens it. */
+  tooWide: number;
   /** How much better, or worse, facings of the same product match this SKU. */
   peerPull: number;
   /** How much more the facing resembles another facing than this SKU's picture. */
@@ -69,7 +71,7 @@ export function candidatesOf(evidence: Evidence[]): Candidate[][] {
     const closestPeer = Math.max(NO_PEER, ...peers.map(({ logOdds }) => logOdds));
 
     return matches.map((match) => {
-      const { skuId, stretch, ...own } = match;
+      const { skuId, stretch, boxStretch, ...own } = match;
       // A SKU that missed a peer's shortlist fits it no better than the last one on it.
       const theirs = (others: Match[]) =>
         others.find((other) => other.skuId === skuId) ?? others[others.length - 1];
@@ -80,6 +82,7 @@ export function candidatesOf(evidence: Evidence[]): Candidate[][] {
       const signals = {
         ...own,
         misshape: Math.min(Math.abs(stretch), WORST_MISSHAPE),
+        tooWide: clamp(boxStretch, 0, WORST_MISSHAPE),
         peerPull: pull / votes,
         closerToPeer: clamp(closestPeer - match.logOdds, NO_PEER, 6),
         photoLevel: levelWithout(skuId),
