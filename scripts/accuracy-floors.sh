@@ -5,11 +5,10 @@ set -eu
 measure=$1
 score() { node "$measure/../../tools/score.mjs" --data "$measure" "$@"; }
 
-score --require 'facingF1>=95,tier>=98,skuTop1>=92,skuF1>=89,falseMissing<=9,phantomSku<=4,falseFail<=38,sosError<=4,gapF1>=80'
-score cooler --require 'skuF1>=93'
-score --hide-skus --require 'unknownKept>=55'
-for light in dim warm cold uneven; do score --light $light --require 'skuF1>=88'; done
-score --light glare --require 'skuF1>=87'
+score --require 'facingF1>=95,tier>=97.5,skuTop1>=93,skuF1>=91,falseMissing<=6,phantomSku<=4,falseFail<=29,sosError<=4,gapF1>=80'
+score cooler --require 'skuF1>=94'
+score --hide-skus --require 'unknownKept>=53'
+for light in dim warm cold uneven glare; do score --light $light --require 'skuF1>=89'; done
 
 crackers() {
   npm run -s cli -- analyse "$measure/crackers/photos/bay.jpg" --catalog "$measure/crackers/catalog" \

@@ -7,7 +7,7 @@ const PICTURE_SIDE = 192;
 export const EMBEDDING_LENGTH = 128;
 /** Large enough to keep the threads busy, and small enough for the processor's cache. */
 const PICTURES_IN_A_BATCH = 8;
-const PAIRS_IN_A_BATCH = 32;
+const PAIRS_IN_A_BATCH = 16;
 
 /** Two pairs of networks, built and trained differently. */
 export type JudgeName = 'first' | 'second';
