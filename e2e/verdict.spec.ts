@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import type { Named } from '@shelf-audit/core';
-import { readCatalogueFolder, readPlanogramItems } from '../backend/src/cli/analyse-inputs';
+import { readCatalogueFolder, readPlanogram } from '../backend/src/cli/analyse-inputs';
 import {
   apiAs,
   arrangeVisit,
@@ -27,7 +27,7 @@ async function addCrackersPlanogram(): Promise<string> {
       `POST /admin/pictures?skuId=${ids.get(skuId)}&path=${path.basename(file)}`,
       await readFile(file),
     );
-  const items = await readPlanogramItems(
+  const { items } = await readPlanogram(
     path.join(CRACKERS, 'planogram-out-of-stock.csv'),
     'top',
     catalogue,

@@ -25,6 +25,7 @@ await build({
   entryPoints: {
     main: 'backend/src/cli/main.ts',
     'picture-process': 'backend/src/picture-process.ts',
+    'workbook-process': 'backend/src/workbook-process.ts',
   },
   outdir: 'backend/dist',
   external: Object.keys(declared),

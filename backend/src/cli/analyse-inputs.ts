@@ -1,11 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getSystemErrorMap } from 'node:util';
-import type { PlanogramItem, Sku } from '@shelf-audit/core';
+import { DEFAULT_PASS_THRESHOLD, type Plan, type Sku } from '@shelf-audit/core';
+import { codesNamedBy } from '../picture-names';
 import {
   countTiersFromTop,
   describeProblem,
-  planogramItemColumns,
+  leftToRight,
+  planogramColumns,
   readTable,
   skuColumns,
   type Columns,
@@ -61,41 +63,56 @@ export async function readCatalogueFolder(dir: string): Promise<CatalogueFolder>
       }
     });
 
-  const references = names
+  const pictures = names
     .map((name) => name.split(path.sep))
-    .filter(
-      (parts) =>
-        PICTURE.test(parts[parts.length - 1]) && !parts.some((part) => part.startsWith('.')),
-    )
-    .map((parts) => {
-      const code = parts.length > 1 ? parts[0] : parts[0].replace(PICTURE, '');
-      return {
-        skuId: (skus.get(codeKey(code)) ?? addSku(code)).id,
-        file: path.join(dir, ...parts),
-      };
-    });
+    .filter((parts) => PICTURE.test(parts.at(-1)!) && !parts.some((part) => part.startsWith('.')))
+    .map((parts) => ({
+      file: path.join(dir, ...parts),
+      codes: parts.length > 1 ? [parts[0]] : codesNamedBy(parts[0]),
+    }));
+  // Only the list can tell a second picture, `cola_2.jpg`, from another code, `cola-33.jpg`.
+  const listed = new Set(skus.keys());
+  const references = pictures.map(({ file, codes }) => {
+    const code = codes.find((each) => listed.has(codeKey(each))) ?? codes[0];
+    return { skuId: (skus.get(codeKey(code)) ?? addSku(code)).id, file };
+  });
   if (references.length === 0)
     throw new Error(`${dir}: no reference pictures. Add them as <code>/*.jpg or <code>.jpg.`);
   return { skus: [...skus.values()], references };
 }
 
-export const readPlanogramItems = (
+export const readPlanogram = (
   file: string,
   order: TierOrder,
   catalogue: CatalogueFolder,
-): Promise<PlanogramItem[]> =>
+): Promise<Plan> =>
   withFile(file, async () => {
+    const rows = await readRows(file, planogramColumns);
+    if (rows.length === 0) throw new Error('The planogram has no rows.');
+    function shared<Field extends 'planogram' | 'passThreshold'>(field: Field, noun: string) {
+      const [first, ...others] = rows.filter(({ values }) => values[field] !== undefined);
+      const differs = others.find(
+        ({ values }) => codeKey(`${values[field]}`) !== codeKey(`${first.values[field]}`),
+      );
+      if (differs)
+        throw new Error(
+          `row ${differs.row}: "${differs.values[field]}" is a second ${noun}. Give a file with one.`,
+        );
+      return first?.values[field];
+    }
+    shared('planogram', 'planogram');
+
     const pictured = new Map(catalogue.references.map(({ skuId }) => [codeKey(skuId), skuId]));
-    const items = (await readRows(file, planogramItemColumns)).map(
-      ({ row, values: { code, ...item } }) => {
-        const skuId = pictured.get(codeKey(code));
-        if (!skuId)
-          throw new Error(
-            `row ${row}: the catalogue has no picture of "${code}", so it could never be found.`,
-          );
-        return { ...item, skuId };
-      },
-    );
-    if (items.length === 0) throw new Error('The planogram has no rows.');
-    return countTiersFromTop(items, order);
+    const items = leftToRight(rows).map(({ row, values: { code, tier, expectedFacings } }) => {
+      const skuId = pictured.get(codeKey(code));
+      if (!skuId)
+        throw new Error(
+          `row ${row}: the catalogue has no picture of "${code}", so it could never be found.`,
+        );
+      return { skuId, tier, expectedFacings };
+    });
+    return {
+      items: countTiersFromTop(items, order),
+      passThreshold: shared('passThreshold', 'threshold') ?? DEFAULT_PASS_THRESHOLD,
+    };
   });

@@ -1,12 +1,13 @@
 import { access, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DEFAULT_PASS_THRESHOLD, indexSkus, planogramSchema, toShelf } from '@shelf-audit/core';
+import { indexSkus, toShelf } from '@shelf-audit/core';
 import { createEngine, renderOverlay } from '@shelf-audit/vision';
 import envPaths from 'env-paths';
-import { throttle } from 'es-toolkit';
-import { decimalCell, type TierOrder } from '../tables';
-import { readCatalogueFolder, readPlanogramItems, withFile } from './analyse-inputs';
+import { noop, throttle } from 'es-toolkit';
+import { planogramColumns, type TierOrder } from '../tables';
+import { readCatalogueFolder, readPlanogram, withFile } from './analyse-inputs';
 import { buildReport, toJsonLine, toText } from './analyse-report';
+import { complain } from './complain';
 
 export interface AnalyseOptions {
   catalog: string;
@@ -19,10 +20,10 @@ export interface AnalyseOptions {
 
 const PROGRESS_EVERY_MS = 3000;
 
-function readThreshold(text = String(DEFAULT_PASS_THRESHOLD)): number {
-  const { data } = decimalCell.pipe(planogramSchema.shape.passThreshold).safeParse(text);
+function readThreshold(text: string): number {
+  const { data } = planogramColumns.passThreshold.cell.safeParse(text);
   if (data === undefined)
-    throw new Error(`--threshold: "${text}" is not a percentage from 0 to 100.`);
+    throw new Error(`--threshold: "${text}" is not a percentage up to 100, such as 80.`);
   return data;
 }
 
@@ -35,13 +36,13 @@ function overlayName(photos: string[], index: number): string {
 
 export async function analyse(photos: string[], options: AnalyseOptions): Promise<void> {
   // The HEIC decoder logs its complaints, which must not get among the results.
-  console.log = console.error;
-  const passThreshold = readThreshold(options.threshold);
+  console.log = noop;
+  const threshold = options.threshold && { passThreshold: readThreshold(options.threshold) };
   const folder = await readCatalogueFolder(options.catalog);
   const skus = indexSkus(folder.skus);
   const { planogram, overlay } = options;
   const plan = planogram
-    ? { items: await readPlanogramItems(planogram, options.tiersFrom, folder), passThreshold }
+    ? { ...(await readPlanogram(planogram, options.tiersFrom, folder)), ...threshold }
     : undefined;
   for (const photo of photos) await withFile(photo, () => access(photo));
   if (overlay) await withFile(overlay, () => mkdir(overlay, { recursive: true }));
@@ -52,11 +53,16 @@ export async function analyse(photos: string[], options: AnalyseOptions): Promis
   const catalogue = await engine.loadCatalogue(folder.references, (done, total) =>
     progress(`Learning reference picture ${done} of ${total}`),
   );
+  progress.cancel();
 
   for (const [index, photo] of photos.entries()) {
-    progress(`Analysing photo ${index + 1} of ${photos.length}`);
-    const bytes = await withFile(photo, () => readFile(photo));
-    const shelf = toShelf(await withFile(photo, () => engine.analyse(bytes, catalogue)));
+    if (photos.length > 1) progress(`Analysing photo ${index + 1} of ${photos.length}`);
+    const read = await withFile(photo, async () => {
+      const bytes = await readFile(photo);
+      return { bytes, shelf: toShelf(await engine.analyse(bytes, catalogue)) };
+    }).catch(complain);
+    if (!read) continue;
+    const { bytes, shelf } = read;
     const report = buildReport(photo, shelf, skus, plan);
     process.stdout.write(`${(options.json ? toJsonLine : toText)(report)}\n`);
     if (!overlay) continue;

@@ -1,7 +1,11 @@
 import { Command, Option } from 'commander';
+import { VERSION } from '../paths';
+import { complain } from './complain';
 
 // Each command is imported when it runs, so that none pays for another's libraries.
-const program = new Command('shelf-audit').description('Shelf photos in, planogram verdicts out.');
+const program = new Command('shelf-audit')
+  .version(VERSION)
+  .description('Shelf photos in, planogram verdicts out.');
 
 program
   .command('analyse')
@@ -12,7 +16,10 @@ program
     'reference pictures as <code>/*.jpg or <code>.jpg, and optionally skus.csv',
   )
   .option('--planogram <file>', 'CSV or XLSX with the columns code, tier and facings')
-  .option('--threshold <percent>', 'the compliance needed to pass (default: 80)')
+  .option(
+    '--threshold <percent>',
+    "the compliance needed to pass (default: the planogram's, or 80)",
+  )
   .addOption(
     new Option('--tiers-from <end>', "where the planogram's tier 1 is")
       .choices(['top', 'bottom'])
@@ -64,6 +71,6 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`shelf-audit: ${error instanceof Error ? error.message : error}`);
-  process.exit(1);
+  complain(error);
+  process.exit();
 }

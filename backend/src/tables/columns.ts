@@ -1,6 +1,6 @@
-import { planogramItemSchema, skuSchema } from '@shelf-audit/core';
+import { nameSchema, planogramItemSchema, planogramSchema, skuSchema } from '@shelf-audit/core';
 import { z } from 'zod';
-import { codeCell, wholeNumberCell, yesNoCell } from './cells';
+import { codeCell, percentCell, wholeNumberCell, yesNoCell } from './cells';
 import type { Columns } from './read-table';
 
 const code = {
@@ -44,7 +44,12 @@ export const skuColumns = {
   },
 } as const satisfies Columns;
 
-export const planogramItemColumns = {
+export const planogramColumns = {
+  planogram: {
+    headers: ['planogram', 'planogram name', 'program', 'POG'],
+    cell: nameSchema,
+    optional: true,
+  },
   code,
   tier: {
     headers: [
@@ -77,5 +82,15 @@ export const planogramItemColumns = {
       'qty',
     ],
     cell: wholeNumberCell.pipe(planogramItemSchema.shape.expectedFacings),
+  },
+  position: {
+    headers: ['position', 'position on shelf', 'pos', 'sequence'],
+    cell: wholeNumberCell,
+    optional: true,
+  },
+  passThreshold: {
+    headers: ['pass_threshold', 'threshold', 'pass mark'],
+    cell: percentCell.pipe(planogramSchema.shape.passThreshold),
+    optional: true,
   },
 } as const satisfies Columns;

@@ -1,20 +1,20 @@
 import { stringify } from 'csv-stringify/sync';
 import excel from 'exceljs';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import {
   codeCell,
   countTiersFromTop,
   dayCell,
   decimalCell,
-  planogramItemColumns,
+  planogramColumns,
   readTable,
   skuColumns,
 } from '.';
 
 const readItems = async (file: string | Buffer) => {
-  const { rows, problems } = await readTable(Buffer.from(file), planogramItemColumns);
+  const { rows, problems } = await readTable(Buffer.from(file), planogramColumns);
   expect(problems).toEqual([]);
   return rows.map(({ values }) => values);
 };
@@ -55,6 +55,24 @@ describe('a planogram as people save it', () => {
     expect(await readItems(Buffer.from(await workbook.xlsx.writeBuffer()))).toEqual(ITEMS);
   });
 
+  test('a workbook with a table, a comment and a remark beside the rows', async () => {
+    const workbook = new excel.Workbook();
+    const sheet = workbook.addWorksheet('Bay');
+    sheet.addTable({
+      name: 'Bay',
+      ref: 'A1',
+      columns: ['code', 'tier', 'facings'].map((name) => ({ name })),
+      rows: ITEMS.map(Object.values),
+    });
+    sheet.getCell('A1').note = 'The barcode';
+    sheet.getCell('E2').value = 'Check with the buyer';
+    const parts = unzipSync(new Uint8Array(await workbook.xlsx.writeBuffer()));
+    // Other programs link the parts by their full paths.
+    const links = 'xl/worksheets/_rels/sheet1.xml.rels';
+    parts[links] = strToU8(strFromU8(parts[links]).replaceAll('"../', '"/xl/'));
+    expect(await readItems(Buffer.from(zipSync(parts)))).toEqual(ITEMS);
+  });
+
   test('any names survive any delimiter and column order', async () => {
     const name = fc.string({ minLength: 1 }).map((text) => `x${text.replace(/ +/g, ' ')}x`);
     await fc.assert(
@@ -77,7 +95,7 @@ describe('a planogram as people save it', () => {
 describe('a file that cannot be trusted', () => {
   test('names the row and column of each bad cell', async () => {
     const file = 'Title\ncode,tier,facings\n5.4E+12,1,4\n\nb,,2.5\nc,1,1,000';
-    const { rows, problems } = await readTable(Buffer.from(file), planogramItemColumns);
+    const { rows, problems } = await readTable(Buffer.from(file), planogramColumns);
     expect(rows).toEqual([]);
     expect(problems).toEqual([
       { row: 3, column: 'code', message: expect.stringContaining('Excel shortened') },
@@ -95,10 +113,20 @@ describe('a file that cannot be trusted', () => {
     ['PK\x03\x04broken', 'damaged'],
     ['code,tier,facings\ncaf\xE9,1,2', 'not UTF-8'],
   ])('%j is refused', async (file, cause) => {
-    await expect(readTable(Buffer.from(file, 'latin1'), planogramItemColumns)).rejects.toThrow(
-      cause,
-    );
+    await expect(readTable(Buffer.from(file, 'latin1'), planogramColumns)).rejects.toThrow(cause);
   });
+});
+
+test('a long table is read whole, while other work gets its turns', async () => {
+  const names = Array.from({ length: 30_000 }, (_, index) => `Blåbær 🫐 ${index}`);
+  const file = stringify([['code', 'name'], ...names.entries()]);
+  let turns = 0;
+  const other = setInterval(() => (turns += 1));
+  const { rows } = await readTable(Buffer.from(file), skuColumns).finally(() =>
+    clearInterval(other),
+  );
+  expect(rows.map(({ values }) => values.name)).toEqual(names);
+  expect(turns).toBeGreaterThan(0);
 });
 
 test('a workbook that unpacks to too much is refused unread', async () => {

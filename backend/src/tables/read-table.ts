@@ -1,7 +1,8 @@
 import { IMPORT_LIMITS, plainMessage } from '@shelf-audit/core';
 import { maxBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { readGrid, type Grid } from './grids';
+import { flatMapInTurns, inTurns } from '../in-turns';
+import { isWorkbook, readGrid, type Grid } from './grids';
 import { TableError, type TableProblem } from './problems';
 
 const { fileBytes: MAX_TABLE_BYTES, rows: MAX_TABLE_ROWS } = IMPORT_LIMITS;
@@ -92,13 +93,10 @@ export async function readTable<const Of extends Columns>(
   if (!header) throw new TableError('The file is empty.');
   checkHeader(header.cells, header.positions, columns);
 
-  const body = grid
-    .map((cells, index) => ({
-      row: index + 1,
-      cells: cells.map(tidy),
-    }))
-    .slice(header.index + 1)
-    .filter(({ cells }) => cells.some(Boolean));
+  const body = await flatMapInTurns(grid.entries(), ([index, given]) => {
+    const cells = given.map(tidy);
+    return index > header.index && cells.some(Boolean) ? [{ row: index + 1, cells }] : [];
+  });
   if (body.length > MAX_TABLE_ROWS)
     throw new TableError(
       `The file has over ${MAX_TABLE_ROWS.toLocaleString('en')} rows. Split it.`,
@@ -119,7 +117,7 @@ export async function readTable<const Of extends Columns>(
     headers: headers as Table<Of>['headers'],
     ignored,
   };
-  for (const { row, cells } of body) {
+  for await (const { row, cells } of inTurns(body)) {
     // A long list often repeats its header on each printed page.
     if (fields.every(({ position, column }) => cells[position] === column)) continue;
     const problems: TableProblem[] = [];
@@ -133,7 +131,7 @@ export async function readTable<const Of extends Columns>(
         problems.push({ row, column, message: 'The cell is empty.' });
       values[name] = parsed?.data;
     }
-    if (cells.slice(header.cells.length).some(Boolean))
+    if (cells.slice(header.cells.length).some(Boolean) && !isWorkbook(bytes))
       problems.push({
         row,
         column: fields[fields.length - 1].column,

@@ -1,21 +1,15 @@
 import type { AddedPicture } from '@shelf-audit/core';
 import { and, eq, isNull, or } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { Db } from '../../db/connection';
 import { referencePictures, skus } from '../../db/schema';
 import { invalid } from '../../errors';
+import { codesNamedBy } from '../../picture-names';
 import type { Context } from '../context';
 import type { Bytes } from '../media';
 import { addReferencePicture } from '../references';
 import { inUse, loadRow, sameText } from './editing';
 import { sharedPictureWarnings } from './picture-warnings';
-
-/** The codes that a path may name, surest first: `<code>/any.jpg`, `<code>.jpg`, `<code>_2.jpg`. */
-export function codesNamedBy(path: string): string[] {
-  const [file, folder] = path.normalize().split(/[\\/]/).reverse();
-  const stem = file.replace(/\.[a-z]{3,4}$/i, '').trim();
-  return uniq(compact([folder, stem, stem.replace(/([ _-](\d\d?|front)| ?\(\d\d?\))$/i, '')]));
-}
 
 export async function skuNamedBy(db: Db, orgId: string, path: string): Promise<string> {
   const codes = codesNamedBy(path);

@@ -1,6 +1,5 @@
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import workerpool from 'workerpool';
+import { childProcess } from '../../child-process';
 import { Refusal } from '../../errors';
 import { PICTURE_PROCESS_FILE } from '../../paths';
 import type { EngineOptions, Recogniser } from './recognition';
@@ -9,28 +8,15 @@ import type { PictureTools } from './tools';
 const PHOTO_TIME_LIMIT_MS = 60_000;
 const CATALOGUE_TIME_LIMIT_MS = 60 * 60_000;
 
-const loaderArguments = () =>
-  PICTURE_PROCESS_FILE.endsWith('.ts')
-    ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
-    : [];
-
 export interface PictureProcess {
   tools: PictureTools;
   recogniser: Recogniser;
   stop(): Promise<void>;
 }
 
-/**
- * A child process, started on first use and again after a crash or a time-out, so that no picture
- * can stall or end the server. A picture that cannot be read is a 422 `Refusal`.
- */
+/** So that no picture can stall or end the server. One that cannot be read is a 422 `Refusal`. */
 export function startPictureProcess(engine?: EngineOptions): PictureProcess {
-  const pool = workerpool.pool(PICTURE_PROCESS_FILE, {
-    workerType: 'process',
-    maxWorkers: 1,
-    forkArgs: [JSON.stringify(engine ?? {})],
-    forkOpts: { execArgv: loaderArguments(), serialization: 'advanced' },
-  });
+  const pool = childProcess(PICTURE_PROCESS_FILE, JSON.stringify(engine ?? {}));
 
   const remote =
     (method: keyof (PictureTools & Recogniser), timeLimitMs = PHOTO_TIME_LIMIT_MS) =>

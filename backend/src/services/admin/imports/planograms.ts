@@ -2,46 +2,22 @@ import { randomUUID } from 'node:crypto';
 import {
   countOf,
   DEFAULT_PASS_THRESHOLD,
-  nameSchema,
   PLANOGRAM_MAX_ITEMS,
-  planogramSchema,
   type Plan,
   type PlanogramItem,
 } from '@shelf-audit/core';
 import { eq } from 'drizzle-orm';
-import { sortBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { planograms, skus } from '../../../db/schema';
-import {
-  countTiersFromTop,
-  percentCell,
-  planogramItemColumns,
-  wholeNumberCell,
-  type Columns,
-} from '../../../tables';
+import { flatMapInTurns } from '../../../in-turns';
+import { countTiersFromTop, leftToRight, planogramColumns } from '../../../tables';
 import { noPictureWarnings } from '../picture-warnings';
 import { topTierFirst } from '../records/planograms';
 import { groupRows, indexBy, indexCodes, keyOf, referTo, STAY_ARCHIVED } from './lookup';
 import type { Importer, Review } from './review';
 import { upsertRows } from './upsert';
 
-export const PLANOGRAM_HEADERS = ['planogram', 'planogram name', 'program', 'POG'] as const;
-
-const columns = {
-  planogram: { headers: PLANOGRAM_HEADERS, cell: nameSchema, optional: true },
-  ...planogramItemColumns,
-  position: {
-    headers: ['position', 'position on shelf', 'pos', 'sequence'],
-    cell: wholeNumberCell,
-    optional: true,
-  },
-  passThreshold: {
-    headers: ['pass_threshold', 'threshold', 'pass mark'],
-    cell: percentCell.pipe(planogramSchema.shape.passThreshold),
-    optional: true,
-  },
-} as const satisfies Columns;
-
-type PlanogramReview = Review<typeof columns>;
+type PlanogramReview = Review<typeof planogramColumns>;
 type Rows = PlanogramReview['table']['rows'];
 
 function rowsByPlanogram(
@@ -77,8 +53,8 @@ function thresholdOf(review: PlanogramReview, rows: Rows): number | undefined {
   return first?.values.passThreshold;
 }
 
-export const planogramImporter: Importer<typeof columns> = {
-  columns,
+export const planogramImporter: Importer<typeof planogramColumns> = {
+  columns: planogramColumns,
   examples: [
     {
       planogram: 'Cereal bay',
@@ -137,7 +113,8 @@ export const planogramImporter: Importer<typeof columns> = {
       ),
     });
 
-    const changed = rowsByPlanogram(review, planogramName).flatMap(({ name, rows }) => {
+    const inFile = rowsByPlanogram(review, planogramName);
+    const changed = await flatMapInTurns(inFile, ({ name, rows }) => {
       if (rows.length > PLANOGRAM_MAX_ITEMS)
         return (
           review.refuse(
@@ -146,7 +123,7 @@ export const planogramImporter: Importer<typeof columns> = {
             `A planogram holds at most ${countOf(PLANOGRAM_MAX_ITEMS, 'row')}.`,
           ) ?? []
         );
-      const listed = sortBy(rows, [({ values }) => values.position ?? Infinity]).flatMap(readItem);
+      const listed = leftToRight(rows).flatMap(readItem);
       if (listed.length === 0) return [];
       if (new Set(listed.map((item) => `${item.skuId}/${item.tier}`)).size < listed.length)
         review.note(`${name} lists a SKU twice on one tier. Its facings are added up.`);

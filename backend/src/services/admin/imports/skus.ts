@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { SkuInput } from '@shelf-audit/core';
 import { eq } from 'drizzle-orm';
 import { skus } from '../../../db/schema';
+import { flatMapInTurns } from '../../../in-turns';
 import { skuColumns } from '../../../tables';
 import { indexCodes, keyOf, oncePerRecord, STAY_ARCHIVED } from './lookup';
 import type { Importer } from './review';
@@ -23,7 +24,7 @@ export const skuImporter: Importer<typeof skuColumns> = {
   async compare(tx, orgId, review) {
     const known = indexCodes(await tx.select().from(skus).where(eq(skus.orgId, orgId)));
     const isFirst = oncePerRecord(review);
-    const changed = review.table.rows.flatMap((entry) => {
+    const changed = await flatMapInTurns(review.table.rows, (entry) => {
       const { row, values } = entry;
       if (!isFirst(keyOf(values.code), 'code', entry)) return [];
       const stored = known.find(values.code);

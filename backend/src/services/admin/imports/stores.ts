@@ -10,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import { isUndefined, omit, omitBy } from 'es-toolkit';
 import type { Db } from '../../../db/connection';
 import { distributors, stores, territories } from '../../../db/schema';
+import { flatMapInTurns } from '../../../in-turns';
 import {
   codeCell,
   decimalCell,
@@ -189,11 +190,11 @@ export const storeImporter: Importer<typeof columns> = {
 
     const isFirst = oncePerRecord(review);
     const codedNames = new Set(
-      review.table.rows.flatMap(({ values: { code, name = '', chain = '' } }) =>
+      await flatMapInTurns(review.table.rows, ({ values: { code, name = '', chain = '' } }) =>
         code ? [keyOf(name, chain)] : [],
       ),
     );
-    const changed = review.table.rows.flatMap((entry) => {
+    const changed = await flatMapInTurns(review.table.rows, (entry) => {
       const { row, values } = entry;
       const { code, name = '', chain = '' } = values;
       const identity = code ? 'code' : 'name';

@@ -11,10 +11,17 @@ import { memoize, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Db } from '../../../db/connection';
 import { planograms, stores, users, visits, worklists, type PlannedTask } from '../../../db/schema';
-import { codeCell, dayCell, wholeNumberCell, yesNoCell, type Columns } from '../../../tables';
+import { flatMapInTurns } from '../../../in-turns';
+import {
+  codeCell,
+  dayCell,
+  planogramColumns,
+  wholeNumberCell,
+  yesNoCell,
+  type Columns,
+} from '../../../tables';
 import { assignPlanograms, planTask, targetOf, whyNotAssignable } from '../planning';
 import { groupRows, indexBy, keyOf, referTo } from './lookup';
-import { PLANOGRAM_HEADERS } from './planograms';
 import type { Importer, Review } from './review';
 import { CHAIN_HEADERS, STORE_CODE_HEADERS, storeFinder } from './stores';
 import { upsertRows } from './upsert';
@@ -27,7 +34,7 @@ const columns = {
   },
   store: { headers: ['store', ...STORE_CODE_HEADERS, 'store name', 'outlet'], cell: codeCell },
   chain: { headers: CHAIN_HEADERS, cell: nameSchema, optional: true },
-  planogram: { headers: PLANOGRAM_HEADERS, cell: nameSchema, optional: true },
+  planogram: planogramColumns.planogram,
   worklist: { headers: ['worklist', 'worklist name'], cell: nameSchema, optional: true },
   order: {
     headers: ['order', 'visit order', 'sequence', 'stop'],
@@ -95,7 +102,7 @@ async function readEntries(
   ] as const;
   const readDate = dateReader(review, dateOrder);
 
-  const entries = review.table.rows.flatMap(({ row, values }): Entry[] => {
+  const entries = await flatMapInTurns(review.table.rows, ({ row, values }): Entry[] => {
     const date = readDate(row, values.date);
     const user = referTo(
       review,
@@ -202,9 +209,8 @@ export const visitImporter: Importer<typeof columns> = {
         .join(', '),
     });
 
-    const changed = [
-      ...groupRows(entries, ({ user, date, store }) => `${user.id}/${date}/${store.id}`),
-    ].flatMap(([key, own]) => {
+    const byVisit = groupRows(entries, ({ user, date, store }) => `${user.id}/${date}/${store.id}`);
+    const changed = await flatMapInTurns(byVisit, ([key, own]) => {
       const [{ row, user, store, date, required }] = own;
       const label = `${date}, ${user.name} at ${store.name}`;
       const stored = known.get(key);
