@@ -4,6 +4,7 @@ import type { Audit, AuditPage, NewCapture } from '@shelf-audit/core';
 import sharp from 'sharp';
 import {
   arrangeVisit,
+  button,
   openVisit,
   pointCameraAt,
   sampleShelf,
@@ -24,7 +25,6 @@ test.beforeEach(async ({ page }) => {
   await standAt(page, fieldwork.visit.store);
 });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const warning = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
 
 async function openCamera(page: Page, scene: Buffer = shelf) {

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import {
   apiAs,
   arrangeVisit,
+  button,
   openVisit,
   pointCameraAt,
   sampleShelf,
@@ -22,7 +23,7 @@ test.beforeEach(async ({ page }) => {
   worklist = await (
     await apiAs('admin@demo.example')
   ).call<Named>('POST /admin/worklists', {
-    name: `New packs ${randomUUID().slice(0, 4)}`,
+    name: `New packs for the coming season ${randomUUID().slice(0, 4)}`,
     items: [{ skuId: sku.id, targetCount: 3 }],
   });
   fieldwork = await arrangeVisit({ worklistId: worklist.id });
@@ -36,7 +37,6 @@ test.beforeEach(async ({ page }) => {
 });
 
 const tile = (page: Page) => page.getByRole('button', { name: sku.name });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function collect(page: Page, mode: string) {
   await tile(page).click();
@@ -142,4 +142,26 @@ test('leaving during a recording asks first, and then saves nothing', async ({ p
   await expect(tile(page)).toContainText('0/3');
   await expect(button(page, 'All synced')).toBeVisible();
   expect((await onServer()).capturedCount).toBe(0);
+});
+
+test('on a small phone, a long worklist name stays clear of the sync badge', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(async () => {
+    const title = (await page.getByRole('heading', { name: worklist.name }).boundingBox())!;
+    const badge = (await button(page, 'All synced').boundingBox())!;
+    expect(title.x + title.width).toBeLessThanOrEqual(badge.x);
+    expect(badge.x + badge.width).toBeLessThanOrEqual(320);
+  }).toPass({ timeout: 45_000 });
+});
+
+test('with no visit to lead to it, a worklist opens from Today', async ({ page }) => {
+  await fieldwork.admin.call(`PUT /admin/visits/${fieldwork.visit.id}/archived`, {
+    archived: true,
+  });
+  await page.goto('/app/today');
+  await page.getByRole('button', { name: worklist.name }).click();
+  await collect(page, 'Text note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('New 500 g pack');
+  await button(page, 'Save note').click();
+  expect((await onlyUpload()).toString()).toBe('New 500 g pack');
 });

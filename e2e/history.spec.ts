@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import type { AuditPage } from '@shelf-audit/core';
 import { format, subDays } from 'date-fns';
 import { apiAs, arrangeAudit, arrangeVisit, sampleShelf, signIn } from './support';
-import { relaunchOffline, untilCached } from './support/launch';
+import { relaunchOffline, untilCached, untilPictureKept } from './support/launch';
 
 test('history filters by verdict and dates, and opens an audit read-only', async ({ page }) => {
   const work = await arrangeVisit();
@@ -65,11 +65,8 @@ test('an audit that was never opened shows with its photo after a cold start off
 }) => {
   const work = await arrangeVisit();
   const audit = await arrangeAudit(work, await sampleShelf(work, /Out of stock/));
-  const photoFetched = first.waitForResponse((reply) =>
-    reply.url().endsWith(audit.photo!.previewUrl),
-  );
   await signIn(first, work.email);
-  await (await photoFetched).finished();
+  await untilPictureKept(first, audit.photo!.previewUrl);
   await untilCached(first, 'failReasons');
 
   const page = await relaunchOffline(first);

@@ -5,6 +5,7 @@ import {
   arrangeAudit,
   arrangeVisit,
   apiAs,
+  button,
   openVisit,
   photographShelf,
   pointCameraAt,
@@ -12,7 +13,7 @@ import {
   signIn,
   standAt,
 } from './support';
-import { relaunchOffline, untilCached } from './support/launch';
+import { relaunchOffline, untilCached, untilPictureKept } from './support/launch';
 
 test('check 1: a planned visit is listed on Today with 0/1 tasks', async ({ page }) => {
   const { email, visit } = await arrangeVisit();
@@ -37,16 +38,20 @@ test('a visit is worked and completed after a cold start with no network', async
   const photo = await sampleShelf(work, /Fully stocked/);
   await signIn(first, work.email);
   await untilCached(first, visit.id);
+  for (const { refImageUrl } of visit.skus) await untilPictureKept(first, refImageUrl!);
 
   const page = await relaunchOffline(first);
   await standAt(page, visit.store);
   await openVisit(page, visit.store.name);
   await page.getByRole('button', { name: /^Planogram/ }).click();
   await expect(page.getByRole('dialog')).toContainText(visit.skus[0].name);
+  await expect(page.getByRole('dialog').locator('img[src^="blob:"]')).toHaveCount(
+    visit.skus.length,
+  );
   await page.getByRole('button', { name: 'Close' }).click();
 
   await photographShelf(page, photo);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await button(page, 'Back').click();
   await page.getByRole('button', { name: 'Complete visit' }).click();
   await page.getByRole('button', { name: 'Complete and submit' }).click();
   await expect(page.getByTestId('visit')).toContainText('1/1 tasks');
@@ -76,7 +81,9 @@ test('a Wi-Fi login page is not taken for an empty day or a sign-out', async ({ 
   await expect(page.getByTestId('visit')).toContainText(visit.store.name);
 });
 
-test('a rejected audit returns to Today with its reason, until it is retaken', async ({ page }) => {
+test('a rejected audit returns to Today with its reason, until its retake is submitted', async ({
+  page,
+}) => {
   const work = await arrangeVisit();
   const photo = await sampleShelf(work, /Fully stocked/);
   const audit = await arrangeAudit(work, photo);
@@ -88,16 +95,21 @@ test('a rejected audit returns to Today with its reason, until it is retaken', a
   });
 
   await signIn(page, work.email);
-  await expect(page.getByTestId('retake')).toContainText('A trolley hides tier 4.');
+  await expect(page.getByTestId('loose-end')).toContainText('A trolley hides tier 4.');
   await standAt(page, work.visit.store);
   await pointCameraAt(photo);
   await page.getByRole('button', { name: /^Retake/ }).click();
   await page.getByRole('button', { name: 'Take photo' }).click();
   await expect(page.getByTestId('verdict')).toHaveText('PASS');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('loose-end')).toContainText('Not submitted');
+  await button(page, /^Open /).click();
+  await button(page, 'Submit').click();
+  await expect(page.getByTestId('audit-state')).toHaveText('Submitted');
+  await button(page, 'Back').click();
   await expect(page.getByTestId('visit')).toBeVisible();
-  await expect(page.getByTestId('retake')).toHaveCount(0);
+  await expect(page.getByTestId('loose-end')).toHaveCount(0);
 });
 
 for (const [timezoneId, offset] of [
@@ -119,7 +131,7 @@ for (const [timezoneId, offset] of [
       await signIn(page, email);
       await openVisit(page, visit.store.name);
       await expect(page).toHaveURL(new RegExp(visit.id));
-      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await button(page, 'Back').click();
       await untilCached(page, tomorrow.id);
 
       await context.setOffline(true);

@@ -3,6 +3,7 @@ import type { AuditPage, Visit } from '@shelf-audit/core';
 import sharp from 'sharp';
 import {
   arrangeVisit,
+  button,
   openVisit,
   photographShelf,
   sampleShelf,
@@ -10,6 +11,7 @@ import {
   standAt,
   type Fieldwork,
 } from './support';
+import { untilStartsOffline } from './support/launch';
 
 let fieldwork: Fieldwork;
 let shelf: Buffer;
@@ -24,8 +26,6 @@ test.beforeEach(async ({ page }) => {
   await openVisit(page, fieldwork.visit.store.name);
 });
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const audits = async () => (await fieldwork.api.call<AuditPage>('GET /audits')).items;
 
 async function backToToday(page: Page) {
@@ -65,7 +65,7 @@ test('a visit completed offline survives a restart and is submitted on reconnect
   page,
   context,
 }) => {
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await untilStartsOffline(page);
   await context.setOffline(true);
   await photographShelf(page, shelf);
   await button(page, 'Back').click();

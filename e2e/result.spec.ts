@@ -1,11 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { Audit, Rect } from '@shelf-audit/core';
 import sharp from 'sharp';
-import { arrangeAudit, arrangeVisit, pointCameraAt, sampleShelf, signIn, standAt } from './support';
-
-const button = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true });
+import {
+  arrangeAudit,
+  arrangeVisit,
+  button,
+  pointCameraAt,
+  sampleShelf,
+  signIn,
+  standAt,
+} from './support';
 
 async function openResult(page: Page, shelf: RegExp | Buffer) {
   const work = await arrangeVisit();

@@ -4,6 +4,7 @@ import {
   apiAs,
   arrangeAudit,
   arrangeVisit,
+  button,
   openVisit,
   PASSWORD,
   photographShelf,
@@ -16,7 +17,6 @@ import {
 const SUPERVISOR = 'supervisor@demo.example';
 const METRES_PER_DEGREE = 111_195;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const entries = (page: Page) => page.getByTestId('review-entry');
 
 async function openQueue(page: Page) {

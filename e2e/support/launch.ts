@@ -18,6 +18,22 @@ export const untilCached = (page: Page, text: string): Promise<void> =>
     )
     .toBe(true);
 
+/** Waits until the picture at this path is kept on the device, not merely downloaded. */
+export async function untilPictureKept(page: Page, path: string): Promise<void> {
+  const listKept = () =>
+    new Promise<string>((resolve) => {
+      const opening = indexedDB.open('pictures');
+      // The app must be the one to create it, or it would have no store.
+      opening.onupgradeneeded = () => opening.transaction!.abort();
+      opening.onerror = () => resolve('');
+      opening.onsuccess = () => {
+        const reading = opening.result.transaction('pictures').objectStore('pictures').getAllKeys();
+        reading.onsuccess = () => resolve(reading.result.join());
+      };
+    });
+  await expect.poll(() => page.evaluate(listKept), PATIENCE).toContain(path);
+}
+
 export const untilStartsOffline = (page: Page): Promise<void> =>
   expect
     .poll(

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { endpoints } from '@shelf-audit/core';
 import { onlineManager } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
+import { anonymous, callEndpoint } from './api/call';
 
 /** Online means that our server answers. React Query's flag is the one place that holds it. */
 export const isOnline = (): boolean => onlineManager.isOnline();
@@ -11,28 +12,49 @@ export const onConnectivityChange = (listener: (online: boolean) => void): (() =
 
 export const useOnline = (): boolean => useSyncExternalStore(onConnectivityChange, isOnline);
 
-let confirmedReachable = false;
+const ASK_AGAIN_MS = { online: 60_000, offline: 5000 };
 
-export function watchConnectivity(server: string): void {
-  NetInfo.configure({
-    reachabilityUrl: server + endpoints.health.url,
-    reachabilityMethod: 'GET',
-    // A Wi-Fi login page answers 200 too, so the body has to be ours.
-    reachabilityTest: async (reply) =>
-      endpoints.health.response.safeParse(await reply.json()).success,
-    // The system's own test would call a network without internet offline, though our server is on it.
-    useNativeReachability: false,
-    shouldFetchWiFiSSID: false,
-  });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      confirmedReachable = isInternetReachable === true;
-      setOnline(isConnected !== false && isInternetReachable !== false);
-    }),
+let stopAsking = noop;
+/** Set while the server is thought to be there and is not being asked. */
+let askNow: (() => void) | undefined;
+
+function keepAsking(server: string): void {
+  stopAsking();
+  const asking = new AbortController();
+  let timer: ReturnType<typeof setTimeout>;
+  stopAsking = () => {
+    asking.abort();
+    clearTimeout(timer);
+    askNow = undefined;
+  };
+
+  function hear(online: boolean) {
+    if (asking.signal.aborted) return;
+    const askAgain = () => keepAsking(server);
+    timer = setTimeout(askAgain, online ? ASK_AGAIN_MS.online : ASK_AGAIN_MS.offline);
+    askNow = online ? askAgain : undefined;
+    onlineManager.setOnline(online);
+  }
+  callEndpoint(anonymous, 'health', {}, { baseURL: server, signal: asking.signal }).then(
+    () => hear(true),
+    () => hear(false),
   );
 }
 
-/** A request got no answer: find out now, not at the next poll, whether the server is gone. */
-export function recheckConnectivity(): void {
-  if (confirmedReachable) void NetInfo.refresh();
+/** Safe to repeat. Resolves once the system has said whether there is a network. */
+export async function watchConnectivity(server: string): Promise<void> {
+  // NetInfo's own test would ask a third party. Pointed at our server, it is still overruled on
+  // Android by the system's, which calls a network without internet offline.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) stopAsking();
+      else keepAsking(server);
+      setOnline(isConnected !== false);
+    }),
+  );
+  await NetInfo.fetch();
 }
+
+/** A request got no answer: find out now, not at the next poll, whether the server is gone. */
+export const recheckConnectivity = (): void => askNow?.();

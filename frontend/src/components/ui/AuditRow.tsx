@@ -5,6 +5,7 @@ import {
   type AuditSummary,
   type Verdict,
 } from '@shelf-audit/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoment } from '@/services/dates';
 import { space, type Tone } from '@/theme';
@@ -33,12 +34,18 @@ interface MarksProps {
   audit: Pick<AuditSummary, 'live' | 'qualityFlags'> &
     Partial<Pick<AuditSummary, 'offSite' | 'corrected' | 'verdictChangedByHand'>>;
   withQuality?: boolean;
+  /** Pills to put first. */
+  children?: ReactNode;
 }
 
 /** Pills for whatever bears on how far an audit can be trusted. */
-export function AuditMarks({ audit, withQuality }: MarksProps) {
+export function AuditMarks({ audit, withQuality, children }: MarksProps) {
+  const flags = withQuality ? audit.qualityFlags : [];
+  if (!children && audit.live && !audit.offSite && !audit.corrected && flags.length === 0)
+    return null;
   return (
-    <>
+    <View testID="audit-marks" style={styles.pills}>
+      {children}
       {audit.offSite && <Pill label="Off-site" tone="warn" icon="location" />}
       {!audit.live && <Pill label="Not taken live" tone="warn" />}
       {audit.verdictChangedByHand ? (
@@ -46,17 +53,16 @@ export function AuditMarks({ audit, withQuality }: MarksProps) {
       ) : (
         audit.corrected && <Pill label="Corrected" />
       )}
-      {withQuality &&
-        audit.qualityFlags.map((flag) => (
-          <Pill key={flag} label={QUALITY_FLAG_LABELS[flag]} tone="warn" />
-        ))}
-    </>
+      {flags.map((flag) => (
+        <Pill key={flag} label={QUALITY_FLAG_LABELS[flag]} tone="warn" />
+      ))}
+    </View>
   );
 }
 
 interface Props {
   audit: AuditSummary;
-  /** Adds the rep, the distributor and the photo's quality flags. */
+  /** Adds the rep, the distributor and the photo's quality flags, and drops the status. */
   forReviewer?: boolean;
   onPress: () => void;
 }
@@ -64,6 +70,7 @@ interface Props {
 /** An audit in the history or the review queue. */
 export function AuditRow({ audit, forReviewer, onPress }: Props) {
   const { compliancePct, sosPct, osaPct } = audit;
+  const retaken = audit.replacedBy !== null && audit.status === 'done';
   const detail = [
     audit.planogramName,
     forReviewer && `${audit.rep.name} · ${audit.distributor.name}`,
@@ -89,14 +96,11 @@ export function AuditRow({ audit, forReviewer, onPress }: Props) {
           ]}
         />
       )}
-      <View style={styles.pills}>
-        {audit.replacedBy && audit.status === 'done' ? (
-          <Pill label="Retaken" />
-        ) : (
-          <Pill {...AUDIT_STATUS_PILLS[audit.status]} />
+      <AuditMarks audit={audit} withQuality={forReviewer}>
+        {!forReviewer && (
+          <Pill {...(retaken ? { label: 'Retaken' } : AUDIT_STATUS_PILLS[audit.status])} />
         )}
-        <AuditMarks audit={audit} withQuality={forReviewer} />
-      </View>
+      </AuditMarks>
     </Panel>
   );
 }

@@ -52,8 +52,6 @@ interface Props {
   footer?: ReactNode;
   /** False when the content brings its own list or fills the page. It then gets no padding. */
   scroll?: boolean;
-  /** Holds the scrolling still, for a gesture inside the page. */
-  scrollEnabled?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -66,7 +64,6 @@ export function Page({
   action,
   footer,
   scroll = true,
-  scrollEnabled,
   onRefresh,
   children,
 }: Props) {
@@ -76,6 +73,8 @@ export function Page({
   const padding = usePagePadding();
   const pull = usePullToRefresh(onRefresh);
   const online = useOnline();
+  // The sides share what the title leaves, so a long title would run under a wide action.
+  const [actionWidth, setActionWidth] = useState(0);
   const homeBar = back ? insets.bottom : 0;
   const underContent = footer ? 0 : homeBar;
 
@@ -109,7 +108,11 @@ export function Page({
             </AppText>
           ) : null}
         </View>
-        <View style={[styles.side, styles.end]}>{action}</View>
+        <View style={[styles.side, styles.end, { minWidth: Math.max(size.touch, actionWidth) }]}>
+          <View onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
+            {action}
+          </View>
+        </View>
       </View>
       {!online && (
         <View role="status" style={styles.offline}>
@@ -121,7 +124,6 @@ export function Page({
       )}
       {scroll ? (
         <ScrollView
-          scrollEnabled={scrollEnabled}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

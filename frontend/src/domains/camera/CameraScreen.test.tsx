@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import * as Location from 'expo-location';
 import { router } from 'expo-router';
-import { DeviceMotion } from 'expo-sensors';
+import { Accelerometer, DeviceMotion } from 'expo-sensors';
 import { AppState, Linking } from 'react-native';
 import { VeilContext } from '@/components/ui';
 import { queueCapture } from '@/domains/outbox';
@@ -44,9 +44,13 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   ImpactFeedbackStyle: {},
 }));
-jest.mock('expo-sensors', () => ({
-  DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn(() => ({ remove() {} })) },
-}));
+jest.mock('expo-sensors', () => {
+  const sensor = () => ({ setUpdateInterval() {}, addListener: jest.fn(() => ({ remove() {} })) });
+  return {
+    Accelerometer: sensor(),
+    DeviceMotion: { ...sensor(), Gravity: 9.81, isAvailableAsync: jest.fn() },
+  };
+});
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: async () => ({ granted: true }),
@@ -100,6 +104,7 @@ async function openCamera() {
 beforeEach(() => {
   jest.clearAllMocks();
   allowCamera(true);
+  jest.mocked(DeviceMotion.isAvailableAsync).mockResolvedValue(true);
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
   mockNative.getAvailableLensesAsync.mockRejectedValue(new TypeError('Android lists no lenses.'));
   standInServer({ [`GET /visits/${visit.id}`]: () => visit });
@@ -146,6 +151,15 @@ it('taps once on turning level, however the hand wavers at the limit', async () 
   expect(impactAsync).toHaveBeenCalledTimes(1);
   [10, 0].forEach(hold);
   expect(impactAsync).toHaveBeenCalledTimes(2);
+});
+
+it('reads the tilt from the accelerometer on a phone with no gyroscope', async () => {
+  jest.mocked(DeviceMotion.isAvailableAsync).mockResolvedValue(false);
+  await openCamera();
+  const report = jest.mocked(Accelerometer.addListener).mock.lastCall![0];
+  const lookingUp = (10 * Math.PI) / 180;
+  act(() => report({ x: 0, y: Math.cos(lookingUp), z: -Math.sin(lookingUp), timestamp: 0 }));
+  expect(screen.getByText(/Tilted 10°\s+Aim lower/)).toBeOnTheScreen();
 });
 
 it('holds the photo when the disk is full, and saves the same one on a second try', async () => {

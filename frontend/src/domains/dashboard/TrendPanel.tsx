@@ -48,12 +48,12 @@ export function TrendPanel({ dashboard }: { dashboard: Dashboard }) {
           <Rule />
           <View accessible testID="trend-row" style={styles.row}>
             {groupBy !== 'date' && <LineKey index={drawn.indexOf(label)} />}
-            <AppText variant="label" style={styles.label}>
-              {label}
-            </AppText>
-            <AppText variant="small" ink="secondary">
-              {countOf(audits, 'audit')}
-            </AppText>
+            <View style={styles.label}>
+              <AppText variant="label">{label}</AppText>
+              <AppText variant="small" ink="secondary">
+                {countOf(audits, 'audit')}
+              </AppText>
+            </View>
             <AppText variant="figure" style={styles.figure}>
               {formatPct(compliancePct)}
             </AppText>
@@ -73,6 +73,12 @@ export function TrendPanel({ dashboard }: { dashboard: Dashboard }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
-  label: { flex: 1 },
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   figure: { minWidth: 64, textAlign: 'right' },
 });

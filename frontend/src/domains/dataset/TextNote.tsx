@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, AppText, Callout, Field, notify, Page } from '@/components/ui';
 import { SaveStatus, useCaptureSaver, type Subject } from '@/domains/camera';
-import { toFailure, unreachable } from '@/services/api';
+import { toFailure } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
 import { keptFiles } from '@/services/device/keptFiles';
 import { pickPicture } from '@/services/device/pickPicture';
-import { sendFile } from '@/services/device/sendFile';
+import { uploadFile } from '@/services/upload';
 
 /** A character takes up to four bytes. */
 const MAX_CHARACTERS = LIMITS.fileBytes.text / 4;
@@ -16,10 +16,11 @@ const MAX_CHARACTERS = LIMITS.fileBytes.text / 4;
 async function readTextFromPicture(): Promise<string | null> {
   const picture = await pickPicture();
   if (!picture) return null;
-  const { method, url, response } = endpoints.readText;
-  const reading = response.safeParse(await sendFile(picture.uri, { method, url }));
-  if (!reading.success) throw unreachable();
-  return reading.data.text.trim();
+  try {
+    return (await uploadFile(picture.uri, endpoints.readText)).text.trim();
+  } finally {
+    keptFiles.unstage(picture.uri);
+  }
 }
 
 function faultIn(note: string): string | undefined {
@@ -54,12 +55,7 @@ export function TextNote({ subject, onSaved }: { subject: Subject; onSaved(): vo
       title="Text note"
       subtitle={subject.title}
       footer={
-        <ActionButton
-          large
-          label="Save note"
-          disabled={saver.held !== undefined || reading.isPending}
-          onPress={save}
-        />
+        <ActionButton large label="Save note" disabled={saver.held !== undefined} onPress={save} />
       }
     >
       <SaveStatus saver={saver} />

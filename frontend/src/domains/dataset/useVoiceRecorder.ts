@@ -17,36 +17,47 @@ export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
   const recording = capturedAt !== undefined;
   const saver = useCaptureSaver({ subject, unsaved: recording, onSaved });
 
-  async function toggle() {
-    if (switching.current) return;
-    if (recording && recorder.getStatus().durationMillis < SHORTEST_RECORDING_MS) return;
-    switching.current = true;
-    try {
-      if (capturedAt) {
-        await recorder.stop();
-        if (!recorder.uri) throw new Error('The microphone recorded nothing.');
-        saver.save({ uri: recorder.uri, kind: 'voice', capturedAt });
-        setCapturedAt(undefined);
-      } else {
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-        await recorder.prepareToRecordAsync();
-        recorder.record();
-        setSeconds(0);
-        setCapturedAt(new Date().toISOString());
-      }
-    } catch (error) {
-      setCapturedAt(undefined);
-      notify.failure("The voice note wasn't recorded", error);
-    } finally {
-      switching.current = false;
-    }
+  async function start() {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    setSeconds(0);
+    setCapturedAt(new Date().toISOString());
   }
 
-  // By the recorder's own count, which stands still during a call or in the background.
+  async function stopAndSave() {
+    await recorder.stop();
+    if (!recorder.uri) throw new Error('The microphone recorded nothing.');
+    saver.save({ uri: recorder.uri, kind: 'voice', capturedAt });
+    setCapturedAt(undefined);
+  }
+
+  async function startOrStop() {
+    if (switching.current) return;
+    switching.current = true;
+    await (recording ? stopAndSave() : start()).catch((error: unknown) => {
+      setCapturedAt(undefined);
+      notify.failure("The voice note wasn't recorded", error);
+    });
+    switching.current = false;
+  }
+
+  async function toggle() {
+    if (!capturedAt || Date.now() - Date.parse(capturedAt) >= SHORTEST_RECORDING_MS)
+      await startOrStop();
+  }
+
+  // Not left to the timer, which stands still in the background.
+  const stop = useEffectEvent(() => void startOrStop());
+  useEffect(() => {
+    if (recording && !inView) stop();
+  }, [recording, inView]);
+
+  // By the recorder's own count, which stands still during a call.
   const tick = useEffectEvent(() => {
     const recordedMs = recorder.getStatus().durationMillis;
     setSeconds(Math.min(Math.round(recordedMs / 1000), LIMITS.voiceSeconds));
-    if (!inView || recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void toggle();
+    if (recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void startOrStop();
   });
   useEffect(() => {
     if (!capturedAt) return;

@@ -1,5 +1,4 @@
 import { countOf, type Visit } from '@shelf-audit/core';
-import { useQuery } from '@tanstack/react-query';
 import { format, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +17,13 @@ import { useUser } from '@/services/account';
 import { keys, queryClient } from '@/services/cache';
 import { formatMoment, useLocalDay } from '@/services/dates';
 import { space } from '@/theme';
-import { SyncBadge, useOutbox, withQueuedWork } from '../outbox';
-import { useRetakesDue } from './hooks';
-import { dayQuery } from './queries';
-import { RetakeCard } from './RetakeCard';
+import { OpenWorklists } from '../dataset/OpenWorklists';
+import { SyncBadge } from '../outbox';
+import { useItinerary, useLooseEnds } from './hooks';
+import { LooseEndCard } from './LooseEndCard';
 import { VisitCard } from './VisitCard';
 
-const RETAKES_SHOWN = 1;
+const LOOSE_ENDS_SHOWN = 1;
 
 function DayProgress({ visits }: { visits: Visit[] }) {
   const completed = visits.filter((visit) => visit.status === 'completed').length;
@@ -39,16 +38,16 @@ function DayProgress({ visits }: { visits: Visit[] }) {
   );
 }
 
-function Retakes() {
-  const due = useRetakesDue();
+function LooseEnds() {
+  const due = useLooseEnds();
   const [expanded, setExpanded] = useState(false);
   if (due.length === 0) return null;
-  const shown = expanded ? due : due.slice(0, RETAKES_SHOWN);
+  const shown = expanded ? due : due.slice(0, LOOSE_ENDS_SHOWN);
   return (
     <>
-      <SectionLabel>Rejected, to retake</SectionLabel>
+      <SectionLabel>Needs your attention</SectionLabel>
       {shown.map((audit) => (
-        <RetakeCard key={audit.id} audit={audit} />
+        <LooseEndCard key={audit.id} audit={audit} />
       ))}
       {shown.length < due.length && (
         <ActionButton
@@ -64,11 +63,13 @@ function Retakes() {
 export function TodayScreen() {
   const user = useUser();
   const today = useLocalDay();
-  const day = useQuery(dayQuery(today));
-  const waiting = useOutbox();
-  const visits = day.data?.map((visit) => withQueuedWork(visit, waiting));
+  const day = useItinerary();
+  const visits = day.data;
   const refresh = () =>
-    Promise.all([day.refetch(), queryClient.invalidateQueries({ queryKey: keys.audits.rejected })]);
+    Promise.all([
+      day.refetch(),
+      queryClient.invalidateQueries({ queryKey: keys.audits.unsettled }),
+    ]);
 
   return (
     <Page
@@ -93,8 +94,8 @@ export function TodayScreen() {
         />
       )}
       {visits && visits.length > 0 && <DayProgress visits={visits} />}
-      <Retakes />
-      <QueryView query={{ ...day, data: visits }}>
+      <LooseEnds />
+      <QueryView query={day}>
         {(visits) =>
           visits.length === 0 ? (
             <EmptyNote
@@ -119,6 +120,7 @@ export function TodayScreen() {
           )
         }
       </QueryView>
+      {user.datasetEnabled && visits && <OpenWorklists visits={visits} />}
     </Page>
   );
 }

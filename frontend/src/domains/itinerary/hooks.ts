@@ -1,20 +1,37 @@
-import type { AuditSummary } from '@shelf-audit/core';
+import { isAwaitingAnalysis, type AuditSummary } from '@shelf-audit/core';
 import { useQuery } from '@tanstack/react-query';
-import { useOutbox } from '../outbox';
-import { rejectedQuery, visitQuery } from './queries';
+import { useLocalDay } from '@/services/dates';
+import { useOutbox, withoutSettled, withQueuedWork } from '../outbox';
+import { dayQuery, unsettledQuery, visitQuery } from './queries';
+
+const ANALYSIS_POLL_MS = 10_000;
 
 /** The server's visit, from the cache when offline. */
 export const useVisit = (id: string) => useQuery(visitQuery(id));
 
-/** Rejected audits whose retake is neither on the server nor waiting on the phone. */
-export function useRetakesDue(): AuditSummary[] {
-  const { data: rejected = [] } = useQuery(rejectedQuery);
-  const waiting = useOutbox().filter((item) => item.type === 'capture');
-  return rejected.filter(
-    ({ visitId, planogramId }) =>
-      !waiting.some(
-        ({ capture, problem }) =>
-          !problem?.refused && capture.visitId === visitId && capture.planogramId === planogramId,
-      ),
+/** Today's visits, with the work that waits on the phone counted in. */
+export function useItinerary() {
+  const waiting = useOutbox();
+  return useQuery({
+    ...dayQuery(useLocalDay()),
+    select: (visits) => visits.map((visit) => withQueuedWork(visit, waiting)),
+  });
+}
+
+/** Audits that reach no reviewer unless the rep acts: rejected, failed, or left unsubmitted. */
+export function useLooseEnds(): AuditSummary[] {
+  const waiting = useOutbox();
+  const visits = useItinerary().data;
+  const beingAnalysed = ({ id, status }: AuditSummary) =>
+    isAwaitingAnalysis(status) && !waiting.some((item) => item.id === id);
+  const { data = [] } = useQuery({
+    ...unsettledQuery,
+    refetchInterval: ({ state }) => !!state.data?.some(beingAnalysed) && ANALYSIS_POLL_MS,
+  });
+  const goesWithItsVisit = ({ status, visitId }: AuditSummary) =>
+    status === 'done' &&
+    (!visits || visits.some((visit) => visit.id === visitId && visit.status !== 'completed'));
+  return withoutSettled(data, waiting).filter(
+    (audit) => !isAwaitingAnalysis(audit.status) && !goesWithItsVisit(audit),
   );
 }

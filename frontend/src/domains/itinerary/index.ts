@@ -1,2 +1,2 @@
-export { useRetakesDue, useVisit } from './hooks';
-export { dayQuery, rejectedQuery, visitQuery } from './queries';
+export { useLooseEnds, useVisit } from './hooks';
+export { dayQuery, unsettledQuery, visitQuery } from './queries';

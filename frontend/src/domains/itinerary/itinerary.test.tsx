@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { keys, queryClient } from '@/services/cache';
 import { localDay } from '@/services/dates';
-import { anAuditSummary, aTask, aVisit, uuid } from '@/testing/fixtures';
+import { anAccount, anAuditSummary, aTask, aUser, aVisit, uuid } from '@/testing/fixtures';
 import { renderSignedIn } from '@/testing/render';
 import { problem, standInServer } from '@/testing/server';
 import { TodayScreen } from './TodayScreen';
@@ -17,7 +17,12 @@ jest.mock('expo-router', () => ({
 const VISIT = `GET /visits/${uuid(10)}`;
 const audits =
   (...items) =>
-  () => ({ items, nextCursor: null });
+  ({ params }) => ({
+    items: items.filter(({ status }) => !params.status || status === params.status),
+    nextCursor: null,
+  });
+
+afterEach(() => jest.useRealTimers());
 
 describe('Today', () => {
   test('says when there is nothing to do', async () => {
@@ -58,6 +63,53 @@ describe('Today', () => {
       pathname: '/camera',
       params: { visitId: uuid(10), planogramId: uuid(6), retakeOf: rejected.id },
     });
+  });
+
+  test('offers a retake when the analysis fails after the visit was completed', async () => {
+    jest.useFakeTimers();
+    const audit = anAuditSummary({ status: 'analysing' });
+    standInServer({
+      'GET /visits': () => [aVisit({ status: 'completed' })],
+      'GET /audits': audits(audit),
+    });
+    renderSignedIn(<TodayScreen />);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.queryByText('Needs your attention')).toBeNull();
+
+    audit.status = 'failed';
+    await act(() => jest.advanceTimersByTimeAsync(11_000));
+    expect(screen.getByText("The photo couldn't be analysed.")).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Retake Cereal bay' })).toBeVisible();
+  });
+
+  test('points to an unsubmitted audit, unless completing its visit will submit it', async () => {
+    const ofEarlierVisit = { id: uuid(21), visitId: uuid(11), planogramName: 'Drinks bay' };
+    standInServer({
+      'GET /visits': () => [aVisit({ status: 'in_progress' })],
+      'GET /audits': audits(anAuditSummary(), anAuditSummary(ofEarlierVisit)),
+    });
+    renderSignedIn(<TodayScreen />);
+    fireEvent.press(await screen.findByRole('button', { name: 'Open Drinks bay' }));
+    expect(router.push).toHaveBeenLastCalledWith(`/audit/${uuid(21)}`);
+    expect(screen.queryByText(/Cereal bay|more audit/)).toBeNull();
+  });
+
+  test("leads a collector to the worklists that are on none of the day's visits", async () => {
+    const [sku] = aVisit().skus;
+    const items = [{ skuId: sku.id, sku, targetCount: 3, capturedCount: 1, ownCaptureIds: [] }];
+    const task = aTask({ type: 'dataset', planogramId: null, worklistId: uuid(8) });
+    standInServer({
+      'GET /visits': () => [aVisit({ tasks: [task] })],
+      'GET /audits': audits(),
+      'GET /worklists': () => [
+        { id: uuid(8), name: 'New packs', items },
+        { id: uuid(9), name: 'Summer packs', items },
+      ],
+    });
+    renderSignedIn(<TodayScreen />, anAccount({ user: aUser({ datasetEnabled: true }) }));
+    fireEvent.press(await screen.findByText('Summer packs'));
+    expect(router.push).toHaveBeenLastCalledWith(`/worklist/${uuid(9)}`);
+    expect(screen.queryByText('New packs')).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Visit } from '@shelf-audit/core';
+import { wasSubmitted, type Visit } from '@shelf-audit/core';
 import { queryOptions } from '@tanstack/react-query';
 import { api, toFailure } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
@@ -42,14 +42,15 @@ export const visitQuery = (id: string) =>
     refetchOnMount: 'always',
   });
 
-/** Rejected audits that have not been retaken. */
-export const rejectedQuery = queryOptions({
-  queryKey: keys.audits.rejected,
+/** Rejected audits, and those of the newest that are not submitted, unless they were retaken. */
+export const unsettledQuery = queryOptions({
+  queryKey: keys.audits.unsettled,
   async queryFn({ signal }) {
-    const { items } = await api.listAudits(
-      { query: { status: 'rejected', limit: 100 } },
-      { signal },
-    );
-    return items.filter((audit) => audit.replacedBy === null);
+    const [rejected, newest] = await Promise.all([
+      api.listAudits({ query: { status: 'rejected', limit: 100 } }, { signal }),
+      api.listAudits({ query: {} }, { signal }),
+    ]);
+    const unsubmitted = newest.items.filter(({ status }) => !wasSubmitted(status));
+    return [...rejected.items, ...unsubmitted].filter((audit) => audit.replacedBy === null);
   },
 });

@@ -1,7 +1,7 @@
-import type { Visit, Worklist } from '@shelf-audit/core';
+import type { AuditSummary, Visit, Worklist } from '@shelf-audit/core';
 import { keys, queryClient } from '@/services/cache';
 import type { OutboxItem } from './engine/item';
-import { withQueuedCaptures, withQueuedWork } from './queuedWork';
+import { withoutSettled, withQueuedCaptures, withQueuedWork } from './queuedWork';
 
 /**
  * Writes a synced item into the cached records before they are fetched again. If the network
@@ -18,6 +18,10 @@ export function handOverToCache(item: OutboxItem): void {
   }
   queryClient.setQueryData<Worklist[]>(keys.worklists, (worklists) =>
     worklists?.map((worklist) => withQueuedCaptures(worklist, [item])),
+  );
+  queryClient.setQueryData<AuditSummary[]>(
+    keys.audits.unsettled,
+    (audits) => audits && withoutSettled(audits, [item]),
   );
 
   const forDataset = item.type === 'capture' && item.capture.worklistId !== null;

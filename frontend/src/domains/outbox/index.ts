@@ -4,6 +4,6 @@ export { SyncBadge } from './components/SyncBadge';
 export type { CaptureItem, OutboxItem } from './engine/item';
 export type { CaptureDraft } from './engine/outbox';
 export * from './hooks';
-export { withQueuedCaptures, withQueuedWork } from './queuedWork';
+export { withoutSettled, withQueuedCaptures, withQueuedWork } from './queuedWork';
 export { startOutbox, stopOutbox } from './runtime';
 export { describeProgress, KINDS } from './wording';

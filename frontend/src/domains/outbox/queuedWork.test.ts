@@ -1,9 +1,9 @@
 import type { Worklist } from '@shelf-audit/core';
 import * as fc from 'fast-check';
-import { aTask, aVisit } from '@/testing/fixtures';
+import { anAuditSummary, aTask, aVisit } from '@/testing/fixtures';
 import { Refusal } from './engine/ports';
 import { FakePhone, failWith, LABELS, uuid, VISIT } from './engine/testing/fakePhone';
-import { withQueuedCaptures, withQueuedWork } from './queuedWork';
+import { withoutSettled, withQueuedCaptures, withQueuedWork } from './queuedWork';
 
 const [BAY, OTHER_BAY, WORKLIST, SKU] = [701, 702, 703, 704].map(uuid);
 const visit = aVisit({
@@ -41,6 +41,15 @@ it('does not count what the server refused', async () => {
   await phone.capture({ planogramId: BAY });
   expect(phone.items).toHaveLength(1);
   expect(withQueuedWork(visit, phone.items)).toEqual(visit);
+});
+
+it('settles an audit by its queued retake, or by a completion that will submit it', async () => {
+  const failed = anAuditSummary({ visitId: VISIT, planogramId: BAY, status: 'failed' });
+  const done = anAuditSummary({ id: uuid(707), visitId: VISIT, planogramId: OTHER_BAY });
+  await phone.outbox.addCompletion(VISIT, LABELS);
+  expect(withoutSettled([failed, done], phone.items)).toEqual([failed]);
+  await phone.capture({ planogramId: BAY });
+  expect(withoutSettled([failed, done], phone.items)).toEqual([]);
 });
 
 it('counts each dataset capture once, whichever of them the server has already', async () => {

@@ -1,8 +1,10 @@
-import type { Task, Visit, Worklist } from '@shelf-audit/core';
+import type { AuditSummary, Task, Visit, Worklist } from '@shelf-audit/core';
 import {
   completionId,
+  deletionId,
   isCapture,
   isRefused,
+  submissionId,
   type CaptureItem,
   type OutboxItem,
 } from './engine/item';
@@ -34,6 +36,17 @@ export function withQueuedWork(visit: Visit, items: OutboxItem[]): Visit {
     status: completed ? 'completed' : started ? 'in_progress' : visit.status,
     tasks: visit.tasks.map((task) => withCaptures(task, captures)),
   };
+}
+
+/** Leaves out the audits that a queued item retakes, submits or deletes. */
+export function withoutSettled(audits: AuditSummary[], items: OutboxItem[]): AuditSummary[] {
+  const settles = (item: OutboxItem, { id, visitId, planogramId, status }: AuditSummary) =>
+    isCapture(item)
+      ? item.visitId === visitId && item.capture.planogramId === planogramId
+      : item.id === deletionId(id) ||
+        (status === 'done' && [submissionId(id), completionId(visitId)].includes(item.id));
+  const work = acceptable(items);
+  return audits.filter((audit) => !work.some((item) => settles(item, audit)));
 }
 
 /** Adds each queued capture to its SKU's count, unless the server has counted it already. */

@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { compact } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { restoreAccount, serverAddress } from '@/services/account';
 import { signedOut } from '@/services/api/failure';
-import { isOnline, onConnectivityChange } from '@/services/connectivity';
+import { isOnline, onConnectivityChange, watchConnectivity } from '@/services/connectivity';
 import { defineBackgroundWork } from '@/services/device/backgroundWork';
 import { keptFiles } from '@/services/device/keptFiles';
 import type { OutboxItem } from './engine/item';
@@ -80,9 +79,10 @@ function open(userId: string): Outbox {
 
 const scheduleBackgroundSync = defineBackgroundWork('outbox-sync', async () => {
   const account = await restoreAccount();
+  if (!account) return;
   // What the app last heard of the network may be hours old.
-  await NetInfo.refresh();
-  if (account) await open(account.user.id).drain();
+  await watchConnectivity(account.server);
+  await open(account.user.id).drain();
 });
 
 /** Sends this user's items now, and from then on whenever they can go. Safe to repeat. */

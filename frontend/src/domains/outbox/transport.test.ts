@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import type { Visit } from '@shelf-audit/core';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
-import { saveAccount, useAccount } from '@/services/account';
+import { forgetAccount, saveAccount, useAccount } from '@/services/account';
 import { api } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
 import { anAccount, aUser, aVisit, uuid } from '@/testing/fixtures';
@@ -244,4 +245,17 @@ describe('what sets it going', () => {
       [],
     );
   });
+});
+
+// Left unconfigured, NetInfo tests the connection against a third party.
+it('the background task never starts NetInfo unconfigured, signed in or out', async () => {
+  const { configure, fetch, refresh } = jest.mocked(NetInfo);
+  for (const call of [configure, fetch, refresh]) call.mockClear();
+  await backgroundTask();
+  await forgetAccount();
+  expect(await backgroundTask()).toBe('success');
+
+  const starts = [fetch, refresh].flatMap((call) => call.mock.invocationCallOrder);
+  expect(starts).toHaveLength(1);
+  expect(configure.mock.invocationCallOrder[0]).toBeLessThan(starts[0]);
 });

@@ -1,14 +1,10 @@
 import { endpoints } from '@shelf-audit/core';
-import { debounce } from 'es-toolkit';
 import { currentAccount } from '@/services/account';
-import { api, toFailure, unreachable } from '@/services/api';
+import { api, toFailure } from '@/services/api';
 import { signedOut } from '@/services/api/failure';
 import { keptFiles } from '@/services/device/keptFiles';
-import { sendFile } from '@/services/device/sendFile';
+import { uploadFile } from '@/services/upload';
 import { Refusal, type Owner, type Transport } from './engine/ports';
-
-/** A slow upload may take as long as it needs. One that stands still for this long is given up. */
-const STALL_MS = 90_000;
 
 function isPermanent(error: unknown): boolean {
   const { kind, problem } = toFailure(error);
@@ -19,31 +15,10 @@ function isPermanent(error: unknown): boolean {
 }
 
 const upload: Transport['upload'] = async (item, signal, onProgress) => {
-  const { method, url, response } = endpoints.uploadCaptureFile;
+  const endpoint = endpoints.uploadCaptureFile;
+  const url = endpoint.url.replace(':id', item.id);
   const file = await keptFiles.open(item.id);
-  const sending = new AbortController();
-  const abort = () => sending.abort();
-  const abortIfStalled = debounce(abort, STALL_MS);
-  signal.addEventListener('abort', abort);
-  if (signal.aborted) abort();
-  abortIfStalled();
-  try {
-    const reply = await sendFile(file.uri, {
-      method,
-      url: url.replace(':id', item.id),
-      signal: sending.signal,
-      onProgress(share) {
-        abortIfStalled();
-        onProgress(share);
-      },
-    });
-    const receipt = response.safeParse(reply);
-    if (!receipt.success) throw unreachable();
-    return receipt.data;
-  } finally {
-    abortIfStalled.cancel();
-    file.close();
-  }
+  return uploadFile(file.uri, { ...endpoint, url, signal, onProgress }).finally(file.close);
 };
 
 /** Sends only while the items' owner is the one signed in. */

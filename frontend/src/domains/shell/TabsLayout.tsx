@@ -5,7 +5,7 @@ import { Glyph } from '@/components/ui';
 import { useUser } from '@/services/account';
 import { keys, queryClient } from '@/services/cache';
 import { font, size, useLook } from '@/theme';
-import { useRetakesDue } from '../itinerary';
+import { useLooseEnds } from '../itinerary';
 import { useOutbox } from '../outbox';
 
 type TabIcon = 'today' | 'time' | 'checkmark-done-circle' | 'stats-chart' | 'settings';
@@ -24,7 +24,7 @@ const tab = (title: string, icon: TabIcon, attention = 0) => ({
 });
 
 const SHOWN_BY_TAB: Record<string, QueryKey[]> = {
-  today: [keys.visits.days, keys.audits.rejected],
+  today: [keys.visits.days, keys.audits.unsettled],
   history: [keys.audits.lists],
   review: [keys.audits.lists],
   dashboard: [keys.dashboard.all],
@@ -43,7 +43,7 @@ export function TabsLayout() {
   const { role } = useUser();
   const { colors } = useLook();
   const insets = useSafeAreaInsets();
-  const retakes = useRetakesDue().length;
+  const looseEnds = useLooseEnds().length;
   const stuck = useOutbox().filter((item) => item.syncState === 'error').length;
 
   return (
@@ -74,7 +74,7 @@ export function TabsLayout() {
         },
       }}
     >
-      <Tabs.Screen name="today" options={tab('Today', 'today', retakes)} />
+      <Tabs.Screen name="today" options={tab('Today', 'today', looseEnds)} />
       <Tabs.Screen name="history" options={tab('History', 'time')} />
       <Tabs.Protected guard={role === 'supervisor'}>
         <Tabs.Screen name="review" options={tab('Review', 'checkmark-done-circle')} />

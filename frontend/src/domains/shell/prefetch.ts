@@ -1,7 +1,7 @@
 import type { Audit, AuditSummary } from '@shelf-audit/core';
 import { focusManager } from '@tanstack/react-query';
 import { addDays, minutesToMilliseconds } from 'date-fns';
-import { isEqual, pick, range } from 'es-toolkit';
+import { compact, isEqual, pick, range, uniq } from 'es-toolkit';
 import { currentAccount } from '@/services/account';
 import { api } from '@/services/api';
 import { keys, queryClient } from '@/services/cache';
@@ -10,10 +10,11 @@ import { localDay } from '@/services/dates';
 import { pictureQuery } from '@/services/pictures';
 import { worklistsQuery } from '../dataset';
 import { choicesQuery, historyQuery } from '../history';
-import { dayQuery, rejectedQuery, visitQuery } from '../itinerary';
+import { dayQuery, unsettledQuery, visitQuery } from '../itinerary';
 
 const DAYS_AHEAD = 3;
 const RECENT_AUDITS = 10;
+const PACK_PICTURES = 500;
 const staleTime = minutesToMilliseconds(10);
 
 const cachedAudit = (id: string) => queryClient.getQueryData<Audit>(keys.audits.one(id));
@@ -32,34 +33,40 @@ const prefetchAudit = (id: string) =>
 
 /** One request at a time, most needed first, so that the screen in use keeps the connection. */
 async function* prefetchSteps() {
-  const today = dayQuery(localDay());
+  const days = range(DAYS_AHEAD + 1).map((ahead) => dayQuery(localDay(addDays(new Date(), ahead))));
+  const [today, ...later] = days;
   yield queryClient.prefetchQuery({ ...today, staleTime });
-  yield queryClient.prefetchQuery({ ...rejectedQuery, staleTime });
-  for (const days of range(1, DAYS_AHEAD + 1))
-    yield queryClient.prefetchQuery({
-      ...dayQuery(localDay(addDays(new Date(), days))),
-      staleTime,
-    });
+  yield queryClient.prefetchQuery({ ...unsettledQuery, staleTime });
+  for (const day of later) yield queryClient.prefetchQuery({ ...day, staleTime });
   if (currentAccount()?.user.datasetEnabled)
     yield queryClient.prefetchQuery({ ...worklistsQuery, staleTime });
   yield queryClient.prefetchQuery({ ...choicesQuery, staleTime });
   const history = historyQuery({});
   yield queryClient.prefetchInfiniteQuery({ ...history, staleTime });
 
-  const rejected = queryClient.getQueryData(rejectedQuery.queryKey) ?? [];
-  for (const { visitId } of rejected)
+  const unsettled = queryClient.getQueryData(unsettledQuery.queryKey) ?? [];
+  for (const { visitId } of unsettled)
     yield queryClient.prefetchQuery({ ...visitQuery(visitId), staleTime });
 
   const todays = queryClient.getQueryData(today.queryKey)?.map(({ id }) => id) ?? [];
   const recent = (queryClient.getQueryData(history.queryKey)?.pages[0].items ?? []).filter(
     ({ visitId }, index) => index < RECENT_AUDITS || todays.includes(visitId),
   );
-  const audits = [...recent, ...rejected];
+  const audits = [...recent, ...unsettled];
   for (const summary of audits) if (!isCachedAsListed(summary)) yield prefetchAudit(summary.id);
   for (const { id } of audits) {
     const photo = cachedAudit(id)?.photo;
     if (photo) yield queryClient.prefetchQuery(pictureQuery(photo.previewUrl));
   }
+
+  const visits = days.flatMap(({ queryKey }) => queryClient.getQueryData(queryKey) ?? []);
+  const worklists = queryClient.getQueryData(worklistsQuery.queryKey) ?? [];
+  const skus = [
+    ...visits.flatMap((visit) => visit.skus),
+    ...worklists.flatMap(({ items }) => items.map(({ sku }) => sku)),
+  ];
+  for (const path of uniq(compact(skus.map((sku) => sku.refImageUrl))).slice(0, PACK_PICTURES))
+    yield queryClient.prefetchQuery(pictureQuery(path));
 }
 
 /** Loads the coming days and recent audits now, on reconnecting and on each return to the app. */
@@ -71,7 +78,7 @@ export function keepReadyForOffline(): () => void {
     if (running || !isOnline()) return;
     running = true;
     const steps = prefetchSteps();
-    while (!stopped && !(await steps.next()).done);
+    while (!stopped && isOnline() && !(await steps.next()).done);
     running = false;
   }
 

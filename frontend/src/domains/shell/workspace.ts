@@ -17,7 +17,7 @@ function openWorkspace({ user, server }: Account): () => void {
   let stopPrefetching: (() => void) | undefined;
 
   queryClient.getQueryCache().clear();
-  watchConnectivity(server);
+  watchConnectivity(server).catch(console.warn);
   startOutbox(user.id);
   const cache = persistCache(queryClient, user.id);
   void cache.restored.then(() => {

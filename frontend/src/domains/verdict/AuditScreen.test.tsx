@@ -126,6 +126,12 @@ describe('with a verdict', () => {
     expect(button(/Fix first: Add 2 facings of B on tier 1/)).toBeOnTheScreen();
   });
 
+  test('placement is given with the verdict, which it does not change', async () => {
+    openAudit({ audit: aScoredAudit(shelfOf('AB', 'AB'), ['AA', 'BB']) });
+    expect(await screen.findByTestId('verdict')).toHaveTextContent('PASS');
+    expect(screen.getByText('Placement: 50.0% on the planned tier')).toBeOnTheScreen();
+  });
+
   test('a photo of another bay is questioned, with no restocking advice up top', async () => {
     openAudit({ audit: aScoredAudit(shelfOf('CCDDEE'), ['AAAABB']) });
     expect(await screen.findByText(/Is this the right bay/)).toBeOnTheScreen();

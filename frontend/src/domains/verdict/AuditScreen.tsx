@@ -2,7 +2,7 @@ import type { Audit } from '@shelf-audit/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Callout, Page, QueryView, usePagePadding } from '@/components/ui';
+import { AuditMarks, Callout, Page, QueryView, usePagePadding } from '@/components/ui';
 import {
   describeProgress,
   useLocalFileUri,
@@ -17,7 +17,6 @@ import { useOnline } from '@/services/connectivity';
 import { useProtectedImage } from '@/services/pictures';
 import { ActionBar, type Heading } from './ActionBar';
 import { DeleteAudit } from './DeleteAudit';
-import { MarkRow } from './MarkRow';
 import { offerFor, offerForQueued } from './offer';
 import { Result } from './result/Result';
 import { Standing, WaitingSubmission } from './result/Standing';
@@ -95,7 +94,7 @@ function AuditPage({ id, readOnly }: { id: string; readOnly: boolean }) {
         <Result audit={scored} offer={offer} signed={!inVisit} onRefresh={query.refetch} />
       ) : wait ? (
         <Waiting wait={wait} photoUri={localUri ?? serverUri}>
-          {marked && <MarkRow audit={marked} />}
+          {marked && <AuditMarks audit={marked} withQuality />}
           {audit && <Standing audit={audit} />}
           <WaitingSubmission auditId={id} />
           {audit?.submitRequested && wait.state === 'analysing' && (

@@ -5,7 +5,7 @@ import { callEndpoint } from './call';
 import { http } from './http';
 
 export { anonymous, callEndpoint } from './call';
-export { ApiFailure, failureFromReply, toFailure, unreachable, type FailureKind } from './failure';
+export { ApiFailure, failureFromReply, toFailure, unreachable } from './failure';
 export { refreshAccess } from './refresh';
 export { http };
 

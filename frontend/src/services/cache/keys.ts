@@ -11,11 +11,11 @@ export const keys = {
   audits: {
     all: ['audits'],
     one: (id: string) => ['audits', 'one', id] as const,
-    /** The history, the rejected audits and the review queue. */
+    /** The history, the unsettled audits and the review queue. */
     lists: ['audits', 'list'],
     history: (filters: object) => ['audits', 'list', 'history', filters] as const,
     recent: ['audits', 'list', 'recent'],
-    rejected: ['audits', 'list', 'rejected'],
+    unsettled: ['audits', 'list', 'unsettled'],
     reviewQueue: (filters: object) => ['audits', 'list', 'review', filters] as const,
   },
   filterChoices: ['filter-choices'],

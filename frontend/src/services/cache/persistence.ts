@@ -22,7 +22,7 @@ export const CACHE_BUDGET = { total: 2_400_000, entry: 1_200_000 };
 const KEPT: QueryKey[] = [
   keys.visits.days,
   keys.worklists,
-  keys.audits.rejected,
+  keys.audits.unsettled,
   keys.filterChoices,
   keys.audits.recent,
   keys.audits.all,

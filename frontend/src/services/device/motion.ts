@@ -1,14 +1,29 @@
-import { DeviceMotion } from 'expo-sensors';
-import type { WatchGravity } from './motion.types';
+import { Accelerometer, DeviceMotion } from 'expo-sensors';
+import type { Gravity, WatchGravity } from './motion.types';
 
 const INTERVAL_MS = 50;
 
 // Not `rotation`, whose angles lock up just where a shelf is photographed: with the phone upright.
-export const watchGravity: WatchGravity = (onReading) => {
+function followDeviceMotion(onReading: (gravity: Gravity) => void) {
   DeviceMotion.setUpdateInterval(INTERVAL_MS);
-  const subscription = DeviceMotion.addListener(({ accelerationIncludingGravity }) => {
+  return DeviceMotion.addListener(({ accelerationIncludingGravity }) => {
     // Android leaves it out until both of the sensors behind it have reported.
     if (accelerationIncludingGravity) onReading(accelerationIncludingGravity);
   });
-  return () => subscription.remove();
+}
+
+/** For Android phones with no gyroscope. Their accelerometer tells which way is up, in g. */
+function followAccelerometer(onReading: (gravity: Gravity) => void) {
+  const down = -DeviceMotion.Gravity;
+  Accelerometer.setUpdateInterval(INTERVAL_MS);
+  return Accelerometer.addListener(({ x, y, z }) =>
+    onReading({ x: down * x, y: down * y, z: down * z }),
+  );
+}
+
+export const watchGravity: WatchGravity = (onReading) => {
+  const watching = DeviceMotion.isAvailableAsync().then((available) =>
+    available ? followDeviceMotion(onReading) : followAccelerometer(onReading),
+  );
+  return () => void watching.then((subscription) => subscription.remove());
 };

@@ -3,8 +3,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { overBudget } from './budget';
 
 const folder = () => new Directory(Paths.cache, 'pictures');
+
+/** A place among the pictures, which are trimmed to their budget and erased at sign-out. */
+export function pictureFile(name: string): File {
+  folder().create({ idempotent: true, intermediates: true });
+  return new File(folder(), name);
+}
+
 const fileFor = async (key: string) =>
-  new File(folder(), `${await digestStringAsync(CryptoDigestAlgorithm.SHA256, key)}.jpg`);
+  pictureFile(`${await digestStringAsync(CryptoDigestAlgorithm.SHA256, key)}.jpg`);
 
 export async function findPicture(key: string): Promise<string | undefined> {
   const file = await fileFor(key);
@@ -17,7 +24,6 @@ export async function keepPicture(
   _contentType: string,
 ): Promise<string> {
   const file = await fileFor(key);
-  folder().create({ idempotent: true, intermediates: true });
   // Moved into place whole, so that a kill mid-write leaves no half picture to be found.
   const draft = new File(`${file.uri}.part`);
   draft.write(new Uint8Array(bytes));

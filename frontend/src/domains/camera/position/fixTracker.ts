@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import type { Fix } from '@/services/device/location.types';
 
-export const GOOD_ACCURACY_M = 100;
+const GOOD_ACCURACY_M = 100;
 export const FIX_WAIT_MS = 10_000;
 /** A fix this much older than the newest may be from somewhere else. */
 const RECENT_MS = 15_000;

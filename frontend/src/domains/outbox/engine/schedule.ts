@@ -4,7 +4,7 @@ export const MAX_TRIES = 8;
 const MINUTE_MS = 60_000;
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 
-export const backoffMs = (failedTries: number): number =>
+const backoffMs = (failedTries: number): number =>
   Math.min(MAX_BACKOFF_MS, 2 ** (failedTries - 1) * MINUTE_MS);
 
 /** Whether `item` makes sense to the server only once `earlier` has arrived. */

@@ -15,7 +15,13 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  exists = true;
+
   create() {}
+
+  delete() {
+    for (const uri of disk.keys()) if (uri.startsWith(`${this.uri}/`)) disk.delete(uri);
+  }
 }
 
 export class File extends Entry {
@@ -25,6 +31,10 @@ export class File extends Entry {
 
   async bytes() {
     return new TextEncoder().encode(this.read());
+  }
+
+  write(content: Uint8Array) {
+    disk.set(this.uri, new TextDecoder().decode(content));
   }
 
   async move(destination: File) {

@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } fro
 import {
   ActionButton,
   AppText,
+  AuditMarks,
   Callout,
   Panel,
   usePagePadding,
@@ -17,7 +18,6 @@ import { Inspector } from '../correction/Inspector';
 import { Questions } from '../correction/Questions';
 import { useCorrection } from '../correction/useCorrection';
 import { DeleteAudit } from '../DeleteAudit';
-import { MarkRow } from '../MarkRow';
 import { lookAt } from '../navigation';
 import type { Offer } from '../offer';
 import type { ScoredAudit } from '../spotlight';
@@ -132,7 +132,7 @@ export function Result({ audit, offer, signed, onRefresh }: Props) {
           <Standing audit={audit} />
           <WaitingSubmission auditId={audit.id} />
           <VerdictCard audit={audit} evidence={revealing} doubts={decisive.length} />
-          <MarkRow audit={audit} />
+          <AuditMarks audit={audit} withQuality />
           <LocationDoubts audit={audit} />
           {audit.insights.notices.map(({ kind, text }) => (
             <Callout key={kind} tone="warn" text={text} />

@@ -102,6 +102,9 @@ export function VerdictCard({ audit, evidence, doubts }: Props) {
           </Tappable>
         ))}
       </View>
+      <AppText variant="caption" ink="secondary" centered style={styles.placement}>
+        Placement: {formatPct(audit.insights.placementPct)} on the planned tier
+      </AppText>
     </Panel>
   );
 }
@@ -128,5 +131,6 @@ const useStyles = makeStyles((colors) => ({
   figure: { flex: 1, alignItems: 'center', paddingVertical: space.ms },
   value: { fontSize: 20, lineHeight: 28 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  placement: { padding: space.xs, borderTopWidth: 1, borderTopColor: colors.border },
   showing: { backgroundColor: colors.accentTint },
 }));

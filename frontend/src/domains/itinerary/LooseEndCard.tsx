@@ -6,28 +6,32 @@ import { formatMoment } from '@/services/dates';
 import { makeStyles, size, space } from '@/theme';
 import { openCamera } from './links';
 
-export function RetakeCard({ audit }: { audit: AuditSummary }) {
+function explain({ status, rejectReason }: AuditSummary): string {
+  if (status === 'rejected') return `Rejected: ${rejectReason}`;
+  if (status === 'failed') return "The photo couldn't be analysed.";
+  return 'Not submitted, so it has not gone for review.';
+}
+
+export function LooseEndCard({ audit }: { audit: AuditSummary }) {
   const styles = useStyles();
+  const open = () => router.push(`/audit/${audit.id}`);
+  const retake = () => openCamera(audit.visitId, audit.planogramId, audit.id);
+  const action =
+    audit.status === 'done'
+      ? { label: 'Open', onPress: open }
+      : { label: 'Retake', onPress: retake };
   return (
-    <Panel testID="retake" style={styles.card}>
+    <Panel testID="loose-end" style={styles.card}>
       <View style={styles.head}>
-        <Tappable
-          role="link"
-          onPress={() => router.push(`/audit/${audit.id}`)}
-          style={styles.names}
-        >
+        <Tappable role="link" onPress={open} style={styles.names}>
           <AppText variant="strong">{audit.store.name}</AppText>
           <AppText variant="caption" ink="secondary">
             {audit.planogramName} · {formatMoment(audit.capturedAt)}
           </AppText>
         </Tappable>
-        <ActionButton
-          label="Retake"
-          aria-label={`Retake ${audit.planogramName}`}
-          onPress={() => openCamera(audit.visitId, audit.planogramId, audit.id)}
-        />
+        <ActionButton {...action} aria-label={`${action.label} ${audit.planogramName}`} />
       </View>
-      <AppText variant="small">{audit.rejectReason}</AppText>
+      <AppText variant="small">{explain(audit)}</AppText>
     </Panel>
   );
 }
