@@ -32,10 +32,10 @@ export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
     setCapturedAt(undefined);
   }
 
-  async function startOrStop() {
+  async function switchWith(step: () => Promise<void>) {
     if (switching.current) return;
     switching.current = true;
-    await (recording ? stopAndSave() : start()).catch((error: unknown) => {
+    await step().catch((error: unknown) => {
       setCapturedAt(undefined);
       notify.failure("The voice note wasn't recorded", error);
     });
@@ -43,12 +43,13 @@ export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
   }
 
   async function toggle() {
-    if (!capturedAt || Date.now() - Date.parse(capturedAt) >= SHORTEST_RECORDING_MS)
-      await startOrStop();
+    if (!capturedAt) await switchWith(start);
+    else if (Date.now() - Date.parse(capturedAt) >= SHORTEST_RECORDING_MS)
+      await switchWith(stopAndSave);
   }
 
   // Not left to the timer, which stands still in the background.
-  const stop = useEffectEvent(() => void startOrStop());
+  const stop = useEffectEvent(() => void switchWith(stopAndSave));
   useEffect(() => {
     if (recording && !inView) stop();
   }, [recording, inView]);
@@ -57,7 +58,7 @@ export function useVoiceRecorder(subject: Subject, onSaved: () => void) {
   const tick = useEffectEvent(() => {
     const recordedMs = recorder.getStatus().durationMillis;
     setSeconds(Math.min(Math.round(recordedMs / 1000), LIMITS.voiceSeconds));
-    if (recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void startOrStop();
+    if (recordedMs + TICK_MS >= LIMITS.voiceSeconds * 1000) void switchWith(stopAndSave);
   });
   useEffect(() => {
     if (!capturedAt) return;
