@@ -6,6 +6,7 @@ import { codesNamedBy } from '../picture-names';
 import {
   countTiersFromTop,
   describeProblem,
+  distinctValues,
   leftToRight,
   planogramColumns,
   readTable,
@@ -90,15 +91,12 @@ export const readPlanogram = (
     const rows = await readRows(file, planogramColumns);
     if (rows.length === 0) throw new Error('The planogram has no rows.');
     function shared<Field extends 'planogram' | 'passThreshold'>(field: Field, noun: string) {
-      const [first, ...others] = rows.filter(({ values }) => values[field] !== undefined);
-      const differs = others.find(
-        ({ values }) => codeKey(`${values[field]}`) !== codeKey(`${first.values[field]}`),
-      );
-      if (differs)
+      const [first, second] = distinctValues(rows, field, codeKey);
+      if (second)
         throw new Error(
-          `row ${differs.row}: "${differs.values[field]}" is a second ${noun}. Give a file with one.`,
+          `row ${second.row}: "${second.value}" is a second ${noun}. Give a file with one.`,
         );
-      return first?.values[field];
+      return first?.value;
     }
     shared('planogram', 'planogram');
 

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { planograms, skus } from '../../../db/schema';
 import { flatMapInTurns } from '../../../in-turns';
-import { countTiersFromTop, leftToRight, planogramColumns } from '../../../tables';
+import { countTiersFromTop, distinctValues, leftToRight, planogramColumns } from '../../../tables';
 import { noPictureWarnings } from '../picture-warnings';
 import { topTierFirst } from '../records/planograms';
 import { groupRows, indexBy, indexCodes, keyOf, referTo, STAY_ARCHIVED } from './lookup';
@@ -42,15 +42,14 @@ function rowsByPlanogram(
 }
 
 function thresholdOf(review: PlanogramReview, rows: Rows): number | undefined {
-  const [first, ...others] = rows.filter(({ values }) => values.passThreshold !== undefined);
-  const dissent = others.find(({ values }) => values.passThreshold !== first.values.passThreshold);
+  const [first, dissent] = distinctValues(rows, 'passThreshold');
   if (dissent)
     review.refuse(
       dissent.row,
       'passThreshold',
       `Row ${first.row} gives this planogram another threshold.`,
     );
-  return first?.values.passThreshold;
+  return first?.value;
 }
 
 export const planogramImporter: Importer<typeof planogramColumns> = {
